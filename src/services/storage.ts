@@ -1,0 +1,6 @@
+/** Persistent strings. Each method rejects if the device storage fails. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
