@@ -28,8 +28,11 @@ export interface TcpListener {
   ): Promise<TcpServer>;
 }
 
-/** The subset of the WebSocket API that the Socket.IO client uses. */
-export type WebSocketConnection = Pick<WebSocket, 'send' | 'close'>;
+/** A standard WebSocket. The Socket.IO client sets its `on…` handlers. */
+export interface WebSocketConnection {
+  send(data: string): void;
+  close(): void;
+}
 
 /** An IPv4 address on a Wi-Fi, hotspot or Ethernet interface. */
 export interface LanAddress {
