@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {colors, pressedStyle, sizes, spacing, type Tone} from '../../theme';
+import {ChevronRightIcon, type IconComponent} from '../icons';
+import {AppText} from './AppText';
+import {IconTile} from './IconTile';
+
+interface ListRowProps {
+  /** Also the accessible name of a pressable row. */
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  iconTone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It is outside the pressable area, so it can be a button. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** A row of a `Card` with `isList`, or of a `Sheet`. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+  testID,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      <View style={styles.text}>
+        <AppText variant="heading">{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.row} testID={testID}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={title}
+          accessibilityHint={subtitle}
+          onPress={onPress}
+          style={({pressed}) => [styles.content, pressed && pressedStyle]}>
+          {content}
+          {!trailing && <ChevronRightIcon size={20} color={colors.iconMuted} />}
+        </Pressable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.md,
+  },
+  text: {flex: 1},
+});

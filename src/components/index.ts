@@ -1,0 +1,26 @@
+export {AppText} from './content/AppText';
+export {EmptyState} from './content/EmptyState';
+export {IconTile} from './content/IconTile';
+export {ListRow} from './content/ListRow';
+export {Logo} from './content/Logo';
+export {Notice} from './content/Notice';
+export {StatusPill} from './content/StatusPill';
+export {useAnnouncement} from './content/useAnnouncement';
+export {Button} from './controls/Button';
+export {IconButton} from './controls/IconButton';
+export {RadioGroup} from './controls/RadioGroup';
+export {SegmentedControl} from './controls/SegmentedControl';
+export {Stepper} from './controls/Stepper';
+export {SwitchRow} from './controls/SwitchRow';
+export {TextField} from './controls/TextField';
+export * from './icons';
+export {Card, Divider} from './layout/Card';
+export {GradientBackground} from './layout/GradientBackground';
+export {Screen} from './layout/Screen';
+export {SectionTitle} from './layout/SectionTitle';
+export {ConfirmDialog} from './overlay/ConfirmDialog';
+// App renders OverlayProvider once; Sheet, ConfirmDialog and showToast need it.
+export {OverlayProvider} from './overlay/OverlayProvider';
+export {Sheet} from './overlay/Sheet';
+export {showToast} from './overlay/toast';
+export {useReducedMotion} from './useReducedMotion';

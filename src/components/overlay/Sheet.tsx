@@ -1,0 +1,89 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radii, spacing} from '../../theme';
+import {AppText} from '../content/AppText';
+import {IconButton} from '../controls/IconButton';
+import {XIcon} from '../icons';
+import {OverlayLayer} from './OverlayProvider';
+import {Panel} from './Panel';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called by the button named "Close", the scrim and Android's back button. */
+  onClose(): void;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Any number of sheets and dialogs can be open; the latest is on top. */
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  footer,
+  testID,
+  children,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  if (!isVisible) {
+    return null;
+  }
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  return (
+    <OverlayLayer onClose={onClose}>
+      <Panel
+        label={title}
+        position="bottom"
+        onClose={onClose}
+        testID={testID}
+        style={[styles.sheet, {paddingBottom}]}>
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={XIcon} label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Panel>
+    </OverlayLayer>
+  );
+}
+
+const SIDE_PADDING = 20;
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: 560,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: SIDE_PADDING,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  title: {flex: 1},
+  content: {paddingHorizontal: SIDE_PADDING, gap: spacing.sm},
+  footer: {
+    paddingHorizontal: SIDE_PADDING,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+  },
+});
