@@ -1,0 +1,1 @@
+export {VOICE_LANGUAGES} from './languages';
