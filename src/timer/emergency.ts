@@ -1,0 +1,53 @@
+import {completeLastSecond, pausePhase} from './phases';
+import {isRunning} from './session';
+import type {Session} from './session';
+
+/** Bounds each list, and so the size of a `state` message. */
+export const MAX_EMERGENCY_IDS = 50;
+
+function sortUniqueIds(ids: readonly number[]): number[] {
+  return [...new Set(ids)].sort((left, right) => left - right);
+}
+
+/** An id is a time in milliseconds, above every id that `session` knows. */
+export function createEmergencyId(session: Session, nowMs: number): number {
+  const knownIds = [...session.emergencyIds, ...session.clearedEmergencyIds];
+  return Math.max(Math.round(nowMs), ...knownIds.map(id => id + 1));
+}
+
+/** Freezes the clock without the halt tone, since the emergency sounds. */
+function freezeForEmergency(session: Session, atMs: number): Session {
+  if (!isRunning(session)) {
+    return session;
+  }
+  const frozen = pausePhase(completeLastSecond(session, atMs), atMs);
+  return {...frozen, transition: 'silent'};
+}
+
+/**
+ * Adds raised and cleared ids to those of `session`, and freezes its clock at
+ * `atMs` if an emergency then holds. A cleared id is never raised again.
+ */
+export function addEmergencyIds(
+  session: Session,
+  added: Pick<Session, 'emergencyIds' | 'clearedEmergencyIds'>,
+  atMs: number,
+): Session {
+  const clearedIds = [
+    ...session.clearedEmergencyIds,
+    ...added.clearedEmergencyIds,
+  ];
+  const emergencyIds = sortUniqueIds([
+    ...session.emergencyIds,
+    ...added.emergencyIds,
+  ])
+    .filter(id => !clearedIds.includes(id))
+    .slice(-MAX_EMERGENCY_IDS);
+  const isEmergency = emergencyIds.length > 0;
+  return {
+    ...(isEmergency ? freezeForEmergency(session, atMs) : session),
+    isEmergency,
+    emergencyIds,
+    clearedEmergencyIds: sortUniqueIds(clearedIds).slice(-MAX_EMERGENCY_IDS),
+  };
+}
