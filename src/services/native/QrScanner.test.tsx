@@ -1,0 +1,37 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import React from 'react';
+import {CameraQrScanner} from './QrScanner';
+
+jest.mock('react-native-camera-kit-no-google', () => {
+  const {createElement, lazy} = require('react');
+  const {View} = require('react-native');
+  return {
+    CameraType: {Back: 'back'},
+    Camera: lazy(async () => ({
+      default: (props: object) =>
+        createElement(View, {...props, testID: 'camera'}),
+    })),
+  };
+});
+
+async function renderScanner() {
+  const props = {onScan: jest.fn(), onError: jest.fn()};
+  render(<CameraQrScanner {...props} />);
+  return {...props, camera: await screen.findByTestId('camera')};
+}
+
+test('a scanned code is reported as its text', async () => {
+  const {camera, onScan} = await renderScanner();
+
+  fireEvent(camera, 'readCode', {nativeEvent: {codeStringValue: 'text'}});
+
+  expect(onScan).toHaveBeenCalledWith('text');
+});
+
+test('a camera that fails to start is reported', async () => {
+  const {camera, onError} = await renderScanner();
+
+  fireEvent(camera, 'error', {nativeEvent: {errorMessage: 'In use'}});
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,2 @@
+/** `_linelight._tcp`. iOS allows only a type listed in NSBonjourServices. */
+export const BONJOUR_SERVICE = {type: 'linelight', protocol: 'tcp'} as const;
