@@ -1,8 +1,7 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import {build} from 'vite';
-import {createViteConfig, ROOT_DIRECTORY} from './viteConfig';
+import {createViteConfig, loadVite, ROOT_DIRECTORY} from './viteConfig';
 
 const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
 const SOURCE_DIRECTORIES = ['src', 'dev', 'web', 'assets'];
@@ -38,6 +37,7 @@ function removeUnusedBuilds(): void {
 
 /** The rename is atomic, so a parallel process never serves a partial build. */
 async function buildAtomically(outputDirectory: string): Promise<void> {
+  const {build} = await loadVite();
   const temporaryDirectory = `${outputDirectory}-${process.pid}`;
   try {
     await build({

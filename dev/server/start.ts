@@ -1,11 +1,11 @@
-import {createServer} from 'vite';
 import {LOOPBACK_HOST} from '../relayProtocol';
 import {attachRelay} from './relay';
-import {createViteConfig} from './viteConfig';
+import {createViteConfig, loadVite} from './viteConfig';
 
 const DEFAULT_PORT = 5173;
 
 async function startDevServer(): Promise<void> {
+  const {createServer} = await loadVite();
   const server = await createServer({
     ...createViteConfig('development'),
     server: {

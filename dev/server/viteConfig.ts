@@ -32,6 +32,14 @@ const babelPlugin: Plugin = {
   },
 };
 
+/**
+ * tsx would compile a static import of Vite to CommonJS, which breaks the
+ * helper functions that Vite copies into its bundles.
+ */
+export function loadVite() {
+  return import('vite');
+}
+
 export function createViteConfig(
   mode: 'development' | 'production',
 ): InlineConfig {
