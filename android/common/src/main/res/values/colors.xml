@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#0B1F3F</color>
+</resources>
