@@ -4,7 +4,7 @@ import path from 'node:path';
 import {createViteConfig, loadVite, ROOT_DIRECTORY} from './viteConfig';
 
 const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
-const SOURCE_DIRECTORIES = ['src', 'dev', 'web', 'assets'];
+const SOURCE_DIRECTORIES = ['src', 'dev', 'web', 'assets', 'test/fakes'];
 const MAX_UNUSED_MS = 60 * 60 * 1000;
 
 function hashSources(): string {

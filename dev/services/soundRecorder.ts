@@ -4,9 +4,12 @@ import type {
   SampleContext,
   SampleSource,
 } from '../../src/services/sound';
-import {classifySound, type SoundClass} from './classifySound';
+import {
+  classifySamples,
+  type SampleAnalysis,
+} from '../../test/fakes/classifySamples';
 
-export interface PlayedSound extends SoundClass {
+export interface PlayedSound extends SampleAnalysis {
   startMs: number;
 }
 
@@ -79,10 +82,13 @@ export function createSoundRecorder(clock: Clock) {
       [...scheduledSounds]
         .filter(({startMs}) => startMs <= clock.getNowMs())
         .sort((first, second) => first.startMs - second.startMs)
-        .map(({buffer, sampleRate, startMs}) => ({
-          ...classifySound(buffer.getChannelData(0), sampleRate),
-          startMs,
-        })),
+        .flatMap(({buffer, sampleRate, startMs}) => {
+          const analysis = classifySamples(
+            buffer.getChannelData(0),
+            sampleRate,
+          );
+          return analysis ? [{...analysis, startMs}] : [];
+        }),
   };
 }
 

@@ -20,7 +20,7 @@ function Workbench() {
         <h1>Linelight preview</h1>
         <p>
           Choose <b>Be a display</b> on one phone and <b>Remote control</b> on
-          the other. Open a display's address in a new tab to use that tab as a
+          the other. Open a display's address in another window to use it as a
           TV.
         </p>
         <button onClick={addPhone}>
