@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
 import {AppText} from '../content/AppText';
 import {MinusIcon, PlusIcon} from '../icons';
 import {FieldError} from './FieldError';
 import {IconButton} from './IconButton';
+
+const MIN_LABEL_WIDTH = 92;
 
 interface StepperRowProps {
   label: string;
@@ -29,6 +31,7 @@ export function StepperRow({
   onChange,
   children,
 }: StepperRowProps) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
   const changeValue = (delta: number) =>
     onChange(
       value === null ? min : Math.min(max, Math.max(min, value + delta)),
@@ -36,7 +39,7 @@ export function StepperRow({
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <AppText variant="label" style={styles.label}>
+        <AppText variant="label" style={[styles.label, {flexBasis}]}>
           {label}
         </AppText>
         <View style={styles.controls}>
@@ -68,7 +71,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
   },
   label: {flexGrow: 1, flexShrink: 1},
   controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},

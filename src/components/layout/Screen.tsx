@@ -1,45 +1,31 @@
-import {useState, type ReactNode, type Ref} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, sizes, spacing} from '../../theme';
-import {CARD_OVERLAP, ScreenBody} from './ScreenBody';
-import {ColumnWidthContext, ScreenColumn} from './ScreenColumn';
-import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {spacing} from '../../theme';
+import {ScreenBody} from './ScreenBody';
+import {ScreenColumn} from './ScreenColumn';
+import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {useKeyboardVisibility} from './useKeyboardVisibility';
 
 /** Below this window height, a keyboard and a footer leave no space for a field. */
 const MIN_HEIGHT_FOR_FOOTER_WITH_KEYBOARD = 640;
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenProps extends ScreenFrameProps {
   /** Scrolling content on the gradient, above the first card. */
   hero?: ReactNode;
   /** Fixed below the content. */
   footer?: ReactNode;
   /** If false, the content gets exactly the height between header and footer. */
   isScrollable?: boolean;
-  /** The width of the centred column on a wide window. */
-  maxWidth?: number;
-  scrollRef?: Ref<ScrollView>;
-  testID?: string;
-  /** Stacked with a gap. The first child overlaps the gradient, so it should be a card. */
-  children: ReactNode;
 }
 
+/** Stacks its children with a gap. The first overlaps the gradient, so it should be a card. */
 export function Screen({
   hero,
   footer,
   isScrollable = true,
-  maxWidth = sizes.contentMaxWidth,
-  scrollRef,
-  testID,
   children,
-  ...headerProps
+  ...frameProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
@@ -63,46 +49,35 @@ export function Screen({
     </ScreenBody>
   );
 
-  // Edge-to-edge Android does not resize the window for the keyboard, so both
-  // platforms need the padding behaviour.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={styles.screen}
-      testID={testID}>
-      <ColumnWidthContext value={maxWidth}>
-        <ScreenHeader
-          {...headerProps}
-          gradientOverhang={heroHeight + CARD_OVERLAP}
-        />
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            contentContainerStyle={styles.growing}
-            keyboardShouldPersistTaps="handled">
-            <View
+    <ScreenFrame {...frameProps} heroHeight={hero ? heroHeight : 0}>
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={styles.growing}
+          keyboardShouldPersistTaps="handled">
+          {hero && (
+            <ScreenColumn
               onLayout={event =>
                 setHeroHeight(event.nativeEvent.layout.height)
               }>
-              {hero && <ScreenColumn>{hero}</ScreenColumn>}
-            </View>
-            {body}
-          </ScrollView>
-        ) : (
-          body
-        )}
-        {hasFixedFooter && (
-          <ScreenColumn style={[styles.footer, bottomPadding]}>
-            {footer}
-          </ScreenColumn>
-        )}
-      </ColumnWidthContext>
-    </KeyboardAvoidingView>
+              {hero}
+            </ScreenColumn>
+          )}
+          {body}
+        </ScrollView>
+      ) : (
+        body
+      )}
+      {hasFixedFooter && (
+        <ScreenColumn style={[styles.footer, bottomPadding]}>
+          {footer}
+        </ScreenColumn>
+      )}
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: colors.background},
   growing: {flexGrow: 1},
   filling: {flex: 1},
   aboveFooter: {paddingBottom: spacing.xs},
