@@ -1,4 +1,6 @@
-import {io, WebSocket as WebSocketTransport} from 'socket.io-client';
+// socket.io-client re-exports the transports, but not in its CommonJS build.
+import {WebSocket as WebSocketTransport} from 'engine.io-client';
+import {io} from 'socket.io-client';
 import type {Network, WebSocketConnection} from '../../services';
 import type {Channel} from './channel';
 import {createChannelEvents} from './channelEvents';
