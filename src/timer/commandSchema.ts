@@ -11,6 +11,9 @@ function createRangeSchema({min, max}: {min: number; max: number}) {
   return countSchema.required().min(min).max(max);
 }
 
+/** Far below a session's limit, so that counting on from it stays valid there. */
+const counterSchema = countSchema.max(2 ** 48);
+
 const arrowCount = createRangeSchema(FIELD_RANGES.arrowsPerEnd);
 
 const FIELDS_BY_COMMAND: Record<CommandType, ObjectShape> = {
@@ -21,8 +24,10 @@ const FIELDS_BY_COMMAND: Record<CommandType, ObjectShape> = {
   done: {},
   skipToEnd: {endIndex: countSchema, detail: string().oneOf(DETAILS)},
   // An emergency is never stale, so it needs no `seq`.
-  emergency: {seq: countSchema, emergencyId: countSchema},
-  clearEmergency: {emergencyIds: emergencyIdsSchema},
+  emergency: {seq: counterSchema, emergencyId: counterSchema},
+  clearEmergency: {
+    emergencyIds: emergencyIdsSchema.of(counterSchema.required()),
+  },
   chooseFirstSide: {side: string().required().oneOf(SIDES)},
   finish: {},
   practice: {endCount: createRangeSchema(PRACTICE_ENDS_RANGE)},
@@ -39,7 +44,7 @@ const FIELDS_BY_COMMAND: Record<CommandType, ObjectShape> = {
 const schemasByType = new Map(
   Object.entries(FIELDS_BY_COMMAND).map(([type, fields]) => [
     type,
-    object({seq: countSchema.required(), issuedAtMs: timeSchema, ...fields}),
+    object({seq: counterSchema.required(), issuedAtMs: timeSchema, ...fields}),
   ]),
 );
 

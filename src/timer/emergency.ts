@@ -1,5 +1,4 @@
 import {completeLastSecond, pausePhase} from './phases';
-import {isRunning} from './session';
 import type {Session} from './session';
 
 /** Bounds each list, and so the size of a `state` message. */
@@ -15,11 +14,11 @@ export function createEmergencyId(session: Session, nowMs: number): number {
   return Math.max(Math.round(nowMs), ...knownIds.map(id => id + 1));
 }
 
-/** Freezes the clock without the halt tone, since the emergency sounds. */
+/**
+ * Freezes the clock and drops the phase's cue. The emergency sounds instead,
+ * and clearing it must not bring back a signal that it interrupted.
+ */
 function freezeForEmergency(session: Session, atMs: number): Session {
-  if (!isRunning(session)) {
-    return session;
-  }
   const frozen = pausePhase(completeLastSecond(session, atMs), atMs);
   return {...frozen, transition: 'silent'};
 }

@@ -117,7 +117,8 @@ export function applySkipToEnd(
   atMs: number,
 ): Outcome {
   if (endIndex === undefined) {
-    return isEndOver(session) || session.breakEndsAt !== null
+    // The sender of a `detail` expects it to shoot, not three signals.
+    return detail || isEndOver(session) || session.breakEndsAt !== null
       ? 'not applicable'
       : enterCollect(session, atMs);
   }

@@ -5,10 +5,11 @@ import {isLastEnd} from './ends';
 import {isDrill, isHeadToHead} from './format';
 import {FIELD_RANGES, formatSchema} from './formatSchema';
 import {parseWithSchema} from './parseWithSchema';
-import {getSegments} from './segments';
+import {getSegments, selectSegment} from './segments';
 import {
   DETAILS,
   END_KINDS,
+  isEndOver,
   isRunning,
   SESSION_STATES,
   SIDES,
@@ -16,7 +17,8 @@ import {
 } from './session';
 import type {Session} from './session';
 
-const MAX_DURATION_MS = 3_600_000;
+/** Well above the longest phase, which is a break of one hour. */
+const MAX_DURATION_MS = 7_200_000;
 
 /** Small enough that adding a duration or an increment stays exact. */
 const MAX_MAGNITUDE = 2 ** 50;
@@ -97,8 +99,29 @@ function isConsistent(session: Session): boolean {
   ].every(Boolean);
 }
 
+/** True if the colour, the signal and the shooter all describe one phase. */
+function isPhaseConsistent(session: Session): boolean {
+  const {state, transition, phaseStartedAt} = session;
+  const endsAt = session.phaseEndsAt ?? session.breakEndsAt ?? phaseStartedAt;
+  const isShooting = state === 'shooting' || state === 'warning';
+  const {currentDetail, arenaTurn} = selectSegment(
+    session,
+    session.segmentIndex,
+  );
+  return [
+    endsAt >= phaseStartedAt && endsAt - phaseStartedAt <= MAX_DURATION_MS,
+    transition !== 'collect' || isEndOver(session),
+    (transition !== 'shoot' && transition !== 'hold') || isShooting,
+    !(session.isWalkUp && isShooting),
+    isEndOver(session) || session.currentDetail === currentDetail,
+    isEndOver(session) || session.arenaTurn === arenaTurn,
+  ].every(Boolean);
+}
+
 /** A session from storage or the network; null unless it is safe to run. */
 export function parseSession(input: unknown): Session | null {
   const session = parseWithSchema(fieldsSchema, input);
-  return session && isConsistent(session) ? session : null;
+  return session && isConsistent(session) && isPhaseConsistent(session)
+    ? session
+    : null;
 }

@@ -1,4 +1,5 @@
 /** The commands of the More sheet. Each takes effect at `atMs`. */
+import {BREAK_MINUTES_RANGE, PRACTICE_ENDS_RANGE} from './commands';
 import type {Outcome} from './commands';
 import {
   isBetweenEnds,
@@ -7,6 +8,7 @@ import {
   selectUpcomingEnd,
 } from './ends';
 import {getArrowSec, isDrill, isHeadToHead, isMatch} from './format';
+import {SECONDS_RANGE} from './formatSchema';
 import {
   enterCollect,
   enterIdle,
@@ -18,6 +20,11 @@ import {
 import {getArrowCount, getCurrentSegment, selectSegment} from './segments';
 import {isEndOver} from './session';
 import type {Session, Side} from './session';
+
+/** A local command has passed no schema, and 0 s would sound three signals. */
+function isInRange(value: number, range: {min: number; max: number}): boolean {
+  return Number.isInteger(value) && value >= range.min && value <= range.max;
+}
 
 function isBeforeScoring(session: Session): boolean {
   const {endKind, endIndex} = selectUpcomingEnd(session);
@@ -39,12 +46,18 @@ export function applyFinish(session: Session, atMs: number): Outcome {
   // From `end_over` the three signals that may still be sounding continue.
   return session.state === 'end_over'
     ? {...session, state: 'finished'}
-    : enterPhase(session, 'finished', 'silent', atMs);
+    : {
+        ...enterPhase(session, 'finished', 'silent', atMs),
+        isCollectHeld: false,
+      };
 }
 
 export function applyPractice(session: Session, endCount: number): Outcome {
   if (isDrill(session.format) || !isBeforeScoring(session)) {
     return 'not applicable';
+  }
+  if (!isInRange(endCount, PRACTICE_ENDS_RANGE)) {
+    return 'out of range';
   }
   if (session.state === 'end_over') {
     return {...session, practiceEndCount: session.extraEndIndex + 1 + endCount};
@@ -82,7 +95,7 @@ export function applyMakeUp(
   if (!session.isAwaitingMakeUp) {
     return 'not applicable';
   }
-  if (arrowCount > session.format.arrowsPerEnd) {
+  if (!isInRange(arrowCount, {min: 1, max: session.format.arrowsPerEnd})) {
     return 'out of range';
   }
   if (atMs < session.guardEndsAt) {
@@ -111,19 +124,21 @@ export function applyCancelMakeUp(session: Session, atMs: number): Outcome {
     : {...session, isCollectHeld: false};
 }
 
+function isShootingPaused({state, isWalkUp, format}: Session): boolean {
+  return state === 'paused' && !isWalkUp && !isDrill(format);
+}
+
 export function applyRestartWithTime(
   session: Session,
   remainingSec: number,
   atMs: number,
 ): Outcome {
-  if (
-    session.state !== 'paused' ||
-    session.isWalkUp ||
-    isDrill(session.format)
-  ) {
+  if (!isShootingPaused(session)) {
     return 'not applicable';
   }
-  return runPhase(session, remainingSec * 1000, atMs);
+  return isInRange(remainingSec, SECONDS_RANGE)
+    ? runPhase(session, remainingSec * 1000, atMs)
+    : 'out of range';
 }
 
 export function applyRestartWithArrows(
@@ -132,12 +147,12 @@ export function applyRestartWithArrows(
   atMs: number,
 ): Outcome {
   const {format} = session;
-  if (isMatch(format) || isDrill(format)) {
+  if (!isShootingPaused(session) || isMatch(format)) {
     return 'not applicable';
   }
-  return arrowCount > getArrowCount(session)
-    ? 'out of range'
-    : applyRestartWithTime(session, arrowCount * getArrowSec(format), atMs);
+  return isInRange(arrowCount, {min: 1, max: getArrowCount(session)})
+    ? runPhase(session, arrowCount * getArrowSec(format) * 1000, atMs)
+    : 'out of range';
 }
 
 export function applyRestartDetail(session: Session, atMs: number): Outcome {
@@ -170,6 +185,9 @@ export function applyStartBreak(
 ): Outcome {
   if (isDrill(session.format) || !isBetweenEnds(session)) {
     return 'not applicable';
+  }
+  if (!isInRange(minutes, BREAK_MINUTES_RANGE)) {
+    return 'out of range';
   }
   const breakEndsAt = atMs + minutes * 60_000;
   return {...enterIdle(session, 'silent', atMs), breakEndsAt};
