@@ -13,9 +13,12 @@ test('seq alone is enough', () => {
   expect(parseCommand('start', {seq: 1})).toEqual({type: 'start', seq: 1});
 });
 
-test.each([[undefined], [{}]])('an emergency needs no fields: %j', payload => {
-  expect(parseCommand('emergency', payload)).toEqual({type: 'emergency'});
-});
+test.each([[undefined], [null], [{}]])(
+  'an emergency needs no fields: %j',
+  payload => {
+    expect(parseCommand('emergency', payload)).toEqual({type: 'emergency'});
+  },
+);
 
 test('a payload cannot set its own type or side', () => {
   expect(

@@ -58,7 +58,8 @@ export function parseCommand(
   payload: unknown,
 ): IssuedCommand | null {
   const schema = schemasByType.get(type);
-  const fields = schema && parseWithSchema(schema, payload);
+  // JSON turns an undefined payload into null, and an emergency needs none.
+  const fields = schema && parseWithSchema(schema, payload ?? {});
   // FIELDS_BY_COMMAND pairs each type with its fields, which TypeScript cannot see.
   return fields ? ({...fields, type} as IssuedCommand) : null;
 }

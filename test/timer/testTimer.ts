@@ -37,7 +37,7 @@ type FieldlessType = {
 export type CommandInput = IssuedCommand | FieldlessType;
 
 /** A command to apply, or a number of seconds to wait. */
-export type Step = CommandInput | number;
+type Step = CommandInput | number;
 
 /** The cues up to `nowMs` that a command added by changing `before` to `after`. */
 export function getAddedCues(

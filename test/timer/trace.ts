@@ -6,7 +6,7 @@ import {
   getNextChangeMs,
   SIDES,
 } from '../../src/timer';
-import type {Format, IssuedCommand, Session} from '../../src/timer';
+import type {Command, Format, IssuedCommand, Session} from '../../src/timer';
 import {commandArbitrary, formatArbitrary} from './arbitraries';
 import {START_MS} from './testTimer';
 
@@ -40,14 +40,46 @@ const inputArbitrary = fc.record({
 type Input =
   typeof inputArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-export interface Scenario {
+interface Scenario {
   format: Format;
   inputs: Input[];
 }
 
+function createLocalInput(delayMs: number, command: Command): Input {
+  return {
+    command,
+    delayMs,
+    deadlineOffsetMs: null,
+    seqIncrement: null,
+    latencyMs: null,
+    remoteSide: null,
+  };
+}
+
+/** Openings for the states that random commands seldom reach. */
+const OPENINGS: Input[][] = [
+  [],
+  [],
+  [
+    createLocalInput(0, {type: 'start'}),
+    createLocalInput(0, {type: 'holdCollect'}),
+    createLocalInput(3_000_000, {type: 'makeUp', arrowCount: 1}),
+  ],
+  [
+    createLocalInput(0, {type: 'skipToEnd'}),
+    createLocalInput(0, {type: 'finish'}),
+    createLocalInput(3000, {type: 'shootOff'}),
+  ],
+];
+
 export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
   format: formatArbitrary,
-  inputs: fc.array(inputArbitrary, {maxLength: 120, size: 'max'}),
+  inputs: fc
+    .tuple(
+      fc.constantFrom(...OPENINGS),
+      fc.array(inputArbitrary, {maxLength: 120, size: 'max'}),
+    )
+    .map(parts => parts.flat()),
 });
 
 function issueCommand(
@@ -80,6 +112,30 @@ export function traceTimedChanges(
   return events;
 }
 
+/**
+ * A delayed command can be followed by timed changes before it arrives. To list
+ * those too, it is traced from the time at which it takes effect.
+ */
+function traceCommand(
+  before: Session,
+  command: IssuedCommand,
+  arrivalMs: number,
+): TraceEvent[] {
+  if (applyCommand(before, command, arrivalMs).refusal !== null) {
+    return [];
+  }
+  const {issuedAtMs = arrivalMs} = command;
+  const isDelayed = issuedAtMs < arrivalMs && arrivalMs - issuedAtMs <= 1000;
+  const nowMs = isDelayed
+    ? Math.max(issuedAtMs, before.phaseStartedAt)
+    : arrivalMs;
+  const after = applyCommand(before, command, nowMs).session;
+  return [
+    {before, after, nowMs, command},
+    ...traceTimedChanges(after, arrivalMs),
+  ];
+}
+
 export function traceScenario({format, inputs}: Scenario): TraceEvent[] {
   const events: TraceEvent[] = [];
   let nowMs = START_MS;
@@ -94,10 +150,7 @@ export function traceScenario({format, inputs}: Scenario): TraceEvent[] {
     events.push(...traceTimedChanges(getSession(), nowMs));
     const before = getSession();
     const command = issueCommand(input, before, nowMs);
-    const {session, refusal} = applyCommand(before, command, nowMs);
-    if (refusal === null) {
-      events.push({before, after: session, nowMs, command});
-    }
+    events.push(...traceCommand(before, command, nowMs));
   }
   return events;
 }
