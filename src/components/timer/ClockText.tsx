@@ -1,0 +1,69 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {colors, fonts} from '../../theme';
+import {CLOCK_FONT, fitText, type TextBox} from './clockFont';
+
+interface ClockTextProps extends TextBox {
+  text: string;
+  color?: string;
+  isMuted?: boolean;
+  /** Defaults to `fitText`. */
+  fit?: typeof fitText;
+  testID?: string;
+}
+
+/**
+ * One line in the clock's typeface, as large as fits, which takes up only the
+ * room of its ink. iOS clips a line that is shorter than the font's own line
+ * height, so the text keeps that height and overflows this component instead.
+ */
+export function ClockText({
+  text,
+  color = colors.textOnDark,
+  isMuted = false,
+  fit = fitText,
+  testID,
+  ...box
+}: ClockTextProps) {
+  if (text === '') {
+    return null;
+  }
+  const {fontSize, scaleX, width, height} = fit(text, box);
+  const {ascent, descent, capHeight} = CLOCK_FONT;
+  const lineHeight = fontSize * (ascent + descent);
+  // Wider than the text before it is condensed, so that it never wraps.
+  const lineWidth = width / scaleX + fontSize;
+  const lineFrame = {
+    top: -fontSize * (ascent - capHeight),
+    left: (width - lineWidth) / 2,
+    width: lineWidth,
+    transform: [{scaleX}],
+  };
+  return (
+    <View style={[styles.ink, {width, height}]}>
+      <View style={[styles.line, lineFrame]}>
+        <Text
+          allowFontScaling={false}
+          testID={testID}
+          style={[
+            styles.text,
+            {fontSize, lineHeight, color},
+            isMuted && styles.muted,
+          ]}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ink: {pointerEvents: 'none'},
+  line: {position: 'absolute', alignItems: 'center'},
+  text: {
+    fontFamily: fonts.clock,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
+  muted: {opacity: 0.72},
+});

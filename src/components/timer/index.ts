@@ -1,0 +1,18 @@
+export type {Size} from './clockFont';
+export {ClockText} from './ClockText';
+export {MainButton, PauseAndStopTiles} from './CommandButtons';
+export {ControlTile} from './ControlTile';
+export {CountdownClock} from './CountdownClock';
+export {DeviceRow, LINK_STATUSES} from './DeviceRow';
+export {DoubleTapShield} from './DoubleTapShield';
+export {EmergencyButton} from './EmergencyButton';
+export {MirrorCard} from './MirrorCard';
+export {PairingPanel, type PairingState} from './pairing/PairingPanel';
+export {PeerRow} from './PeerRow';
+export {isSkipOffered} from './sheets/SkipSheet';
+export {TimerDialog} from './sheets/TimerDialog';
+export {TimerOverlays} from './sheets/TimerOverlays';
+export {TimerSheet} from './sheets/TimerSheet';
+export {usePhaseAnnouncement} from './usePhaseAnnouncement';
+export {useRemoteLayout, RemoteScreen} from './RemoteScreen';
+export {useTimerPanel, type TimerPanel} from './useTimerPanel';

@@ -1,0 +1,182 @@
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {PHASE_COLORS, radii, sizes, spacing} from '../../../theme';
+import type {TimerView} from '../../../timer';
+import {EmptyState} from '../../content/EmptyState';
+import {Button} from '../../controls/Button';
+import {IconButton} from '../../controls/IconButton';
+import {CircleAlertIcon, UsersIcon, WifiOffIcon, XIcon} from '../../icons';
+import {Card} from '../../layout/Card';
+import {GradientBackground} from '../../layout/GradientBackground';
+import {ClockText} from '../ClockText';
+import {CountdownClock} from '../CountdownClock';
+import {EmergencyButton} from '../EmergencyButton';
+import {
+  PairingDetails,
+  PairingQrCode,
+  type PairingAddress,
+} from './PairingDetails';
+
+const PROBLEMS = {
+  starting: {title: 'Getting ready to pair', isBusy: true},
+  no_network: {
+    title: 'Join the same Wi-Fi or a hotspot',
+    message:
+      'The code appears once this device is on a network. No internet is needed.',
+    icon: WifiOffIcon,
+    tone: 'warning',
+  },
+  failed: {
+    title: 'Pairing could not start',
+    message: 'The timer still works on this device.',
+    icon: CircleAlertIcon,
+    tone: 'error',
+  },
+} as const;
+
+export type PairingState = PairingAddress | keyof typeof PROBLEMS;
+
+interface PairingPanelProps {
+  pairing: PairingState;
+  title: string;
+  hint: string;
+  view: TimerView;
+  onRetry(): void;
+  onEmergency(): void;
+  onShowDevices?(): void;
+  onClose(): void;
+}
+
+/** The phase and its clock, which stay in view while pairing. */
+function PhaseStrip({view, width}: {view: TimerView; width: number}) {
+  const {background, text: color} = PHASE_COLORS[view.color];
+  return (
+    <View style={[styles.strip, {width, backgroundColor: background}]}>
+      <ClockText
+        text={view.phaseLabel}
+        color={color}
+        width={width * (view.countdown ? 0.38 : 0.8)}
+        height={18}
+        testID="phase-label"
+      />
+      {view.countdown && (
+        <CountdownClock
+          countdown={view.countdown}
+          color={color}
+          box={{width: width * 0.42, height: 34}}
+          barHeight={3}
+        />
+      )}
+    </View>
+  );
+}
+
+export function PairingPanel({
+  pairing,
+  title,
+  hint,
+  view,
+  onRetry,
+  onEmergency,
+  onShowDevices,
+  onClose,
+}: PairingPanelProps) {
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingLeft: insets.left + spacing.lg,
+    paddingRight: insets.right + spacing.lg,
+  };
+  const width = windowSize.width - padding.paddingLeft - padding.paddingRight;
+  const height = windowSize.height - padding.paddingTop - padding.paddingBottom;
+  const isLandscape = width > height;
+  const isReady = typeof pairing !== 'string';
+  const hasQrColumn = isLandscape && isReady;
+  const columnWidth = hasQrColumn ? width * 0.55 : Math.min(width, 560);
+  const bodyHeight = height - sizes.touchTarget - sizes.control - 180;
+
+  return (
+    <View style={[styles.panel, padding]}>
+      <GradientBackground />
+      {hasQrColumn && (
+        <View style={styles.qrColumn}>
+          <PairingQrCode
+            url={pairing.url}
+            size={Math.min(height * 0.82, width * 0.38)}
+          />
+        </View>
+      )}
+      <View style={[styles.column, {width: columnWidth}]}>
+        <View style={[styles.actions, hasQrColumn && styles.overlapping]}>
+          {onShowDevices && (
+            <IconButton
+              icon={UsersIcon}
+              label="Linked devices"
+              variant="onDark"
+              onPress={onShowDevices}
+            />
+          )}
+          <IconButton
+            icon={XIcon}
+            label="Close pairing"
+            variant="onDark"
+            onPress={onClose}
+          />
+        </View>
+        {isReady ? (
+          <PairingDetails
+            pairing={pairing}
+            title={title}
+            hint={hint}
+            codeBox={{
+              width: columnWidth * 0.85,
+              height: isLandscape ? height * 0.25 : bodyHeight * 0.2,
+            }}
+            qrSize={
+              isLandscape ? undefined : Math.min(width, bodyHeight * 0.62)
+            }
+          />
+        ) : (
+          <ScrollView contentContainerStyle={styles.problem}>
+            <Card>
+              <EmptyState {...PROBLEMS[pairing]}>
+                {pairing === 'failed' && (
+                  <Button label="Try again" onPress={onRetry} />
+                )}
+              </EmptyState>
+            </Card>
+          </ScrollView>
+        )}
+        <View style={styles.bar}>
+          <PhaseStrip view={view} width={columnWidth * 0.42} />
+          <EmergencyButton
+            isNarrow={columnWidth < 400}
+            onPress={onEmergency}
+            style={styles.emergency}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
+  qrColumn: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  column: {gap: spacing.xs},
+  actions: {flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm},
+  overlapping: {marginBottom: -spacing.sm},
+  problem: {flexGrow: 1, justifyContent: 'center'},
+  bar: {flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs},
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
+  emergency: {flex: 1},
+});

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {
+  getArrowCount,
+  getArrowSec,
+  getOccasionalCommands,
+  getTimerView,
+  getCountdownSec,
+  RESTART_STEP_SEC,
+  SECONDS_RANGE,
+  type Session,
+} from '../../../timer';
+import {Button} from '../../controls/Button';
+import {RadioGroup} from '../../controls/RadioGroup';
+import {Stepper} from '../../controls/Stepper';
+import {TimerSheet, type PanelProps} from './TimerSheet';
+
+function getFrozenSec(session: Session): number {
+  const {countdown} = getTimerView(session);
+  return countdown ? getCountdownSec(countdown, session.phaseStartedAt) : 0;
+}
+
+function getChoices(session: Session) {
+  const commands = getOccasionalCommands(session);
+  const shooter = session.currentDetail === 'none' ? 'time' : 'detail';
+  const choices = [
+    {
+      value: 'start',
+      label: 'Frozen time',
+      description: `Go on from ${getFrozenSec(session)} s`,
+    },
+    {
+      value: 'restartWithArrows',
+      label: 'Unshot arrows',
+      description: `${getArrowSec(session.format)} s for each arrow`,
+    },
+    {
+      value: 'restartDetail',
+      label: `Whole ${shooter} again`,
+      description: 'From the walk-up',
+    },
+    {
+      value: 'restartWithTime',
+      label: 'Adjusted time',
+      description: `In steps of ${RESTART_STEP_SEC} s`,
+    },
+  ] as const;
+  return choices.filter(
+    ({value}) => value === 'start' || commands.includes(value),
+  );
+}
+
+type RestartType = ReturnType<typeof getChoices>[number]['value'];
+
+export function RestartSheet({panel}: PanelProps) {
+  const {session, sendCommand} = panel;
+  const [type, setType] = useState<RestartType>('start');
+  const [arrowCount, setArrowCount] = useState(1);
+  const [remainingSec, setRemainingSec] = useState(() =>
+    Math.min(SECONDS_RANGE.max, getFrozenSec(session)),
+  );
+
+  function sendRestart() {
+    if (type === 'restartWithArrows') {
+      sendCommand({type, arrowCount});
+    } else if (type === 'restartWithTime') {
+      sendCommand({type, remainingSec});
+    } else {
+      sendCommand({type});
+    }
+  }
+
+  return (
+    <TimerSheet panel={panel} title="Restart">
+      <RadioGroup
+        label="Restart with"
+        options={getChoices(session)}
+        value={type}
+        onChange={setType}
+      />
+      {type === 'restartWithArrows' && (
+        <Stepper
+          label="Arrows"
+          value={arrowCount}
+          min={1}
+          max={getArrowCount(session)}
+          onChange={setArrowCount}
+        />
+      )}
+      {type === 'restartWithTime' && (
+        <Stepper
+          {...SECONDS_RANGE}
+          label="Time"
+          unit="s"
+          step={RESTART_STEP_SEC}
+          value={remainingSec}
+          onChange={setRemainingSec}
+        />
+      )}
+      <Button label="Restart now" onPress={sendRestart} />
+    </TimerSheet>
+  );
+}

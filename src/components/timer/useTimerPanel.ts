@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {isRunning, type Command, type Session} from '../../timer';
+
+type OverlayName =
+  | 'more'
+  | 'skip'
+  | 'finishEnd'
+  | 'finishEarly'
+  | 'makeUp'
+  | 'restart'
+  | 'practice'
+  | 'break'
+  | 'clearEmergency'
+  | 'changeFormat'
+  | 'devices'
+  | 'leave';
+
+interface Overlay {
+  name: OverlayName;
+  /** The session as the user saw it when the overlay opened. */
+  openedSession: Session;
+}
+
+/** What a screen's buttons, sheets and dialogs share. */
+export interface TimerPanel {
+  session: Session;
+  overlay: Overlay | null;
+  /** Replaces the open overlay, if any. */
+  openOverlay(name: OverlayName): void;
+  closeOverlay(): void;
+  /** Also closes the open overlay. */
+  sendCommand(command: Command): void;
+  raiseEmergency(): void;
+}
+
+/**
+ * Identifies what an overlay acts on. A running end stays the same subject
+ * through its phases, so that a sheet does not close at each turn of a match.
+ */
+function getSubjectKey(name: OverlayName, session: Session): string {
+  if (name === 'clearEmergency' || name === 'leave' || name === 'devices') {
+    return `${session.isEmergency}`;
+  }
+  return [
+    session.id,
+    session.endKind,
+    session.endIndex,
+    session.extraEndIndex,
+    session.makeUpArrowCount,
+    isRunning(session) ? 'running' : `${session.state} ${session.seq}`,
+  ].join();
+}
+
+/** An overlay closes as soon as its subject changes, so it cannot act on another. */
+export function useTimerPanel(
+  session: Session,
+  onCommand: (command: Command) => void,
+): TimerPanel {
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  if (
+    overlay &&
+    getSubjectKey(overlay.name, overlay.openedSession) !==
+      getSubjectKey(overlay.name, session)
+  ) {
+    setOverlay(null);
+  }
+
+  function sendCommand(command: Command) {
+    onCommand(command);
+    setOverlay(null);
+  }
+
+  return {
+    session,
+    overlay,
+    openOverlay: name => setOverlay({name, openedSession: session}),
+    closeOverlay: () => setOverlay(null),
+    sendCommand,
+    raiseEmergency: () => sendCommand({type: 'emergency'}),
+  };
+}

@@ -1,0 +1,88 @@
+import type {ReactNode} from 'react';
+import {Pressable, ScrollView, View} from 'react-native';
+import {AppText, StatusPill} from '../../components';
+import {
+  EmergencyButton,
+  LINK_STATUSES,
+  MirrorCard,
+  RemoteScreen,
+  useRemoteLayout,
+} from '../../components/timer';
+import {colors, pressedStyle} from '../../theme';
+import type {Side, TimerView} from '../../timer';
+import {styles} from './styles';
+
+interface ArenaRemoteViewProps {
+  side: Side;
+  linkStatus: keyof typeof LINK_STATUSES;
+  /** Null while this remote cannot know the time. */
+  view: TimerView | null;
+  isOwnTurn: boolean;
+  onDone(): void;
+  onEmergency(): void;
+  onLeave(): void;
+  /** What is happening, in words. */
+  children: ReactNode;
+}
+
+export function ArenaRemoteView({
+  side,
+  linkStatus,
+  view,
+  isOwnTurn,
+  onDone,
+  onEmergency,
+  onLeave,
+  children,
+}: ArenaRemoteViewProps) {
+  const {isLandscape, statusWidth, bodyHeight} = useRemoteLayout();
+  const buttons = (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Done"
+        accessibilityHint="Passes the turn"
+        onPress={onDone}
+        style={({pressed}) => [
+          styles.done,
+          isLandscape ? styles.fill : {height: Math.round(bodyHeight * 0.38)},
+          isOwnTurn && styles.activeDone,
+          pressed && pressedStyle,
+        ]}>
+        <AppText
+          variant="hero"
+          color={isOwnTurn ? colors.textOnDark : colors.primary}
+          maxFontSizeMultiplier={1.3}
+          style={styles.doneLabel}>
+          Done
+        </AppText>
+      </Pressable>
+      <EmergencyButton onPress={onEmergency} style={styles.emergency} />
+    </>
+  );
+  return (
+    <RemoteScreen
+      title={`Archer ${side}`}
+      testID="arena-remote-screen"
+      onBack={onLeave}
+      buttons={buttons}>
+      {view && (
+        <MirrorCard
+          view={view}
+          width={statusWidth}
+          height={Math.round(bodyHeight * (isLandscape ? 0.62 : 0.28))}
+        />
+      )}
+      <ScrollView
+        contentContainerStyle={[styles.status, view && styles.belowClock]}>
+        {children}
+        <View style={styles.badge}>
+          <StatusPill
+            {...LINK_STATUSES[linkStatus]}
+            testID="connection-badge"
+          />
+        </View>
+      </ScrollView>
+    </RemoteScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {EllipsisIcon, IconButton, SkipForwardIcon} from '../../components';
+import {
+  ControlTile,
+  EmergencyButton,
+  isSkipOffered,
+  MainButton,
+  MirrorCard,
+  PauseAndStopTiles,
+  RemoteScreen,
+  useRemoteLayout,
+  type TimerPanel,
+} from '../../components/timer';
+import type {TimerView} from '../../timer';
+import {styles} from './styles';
+
+const MIN_TALL_BODY_HEIGHT = 600;
+
+interface ControllerViewProps {
+  view: TimerView;
+  panel: TimerPanel;
+  /** True while no display is connected. */
+  isOffline: boolean;
+  onLeave(): void;
+  /** The devices: the only part that scrolls. */
+  children: ReactNode;
+}
+
+export function ControllerView({
+  view,
+  panel,
+  isOffline,
+  onLeave,
+  children,
+}: ControllerViewProps) {
+  const {isLandscape, statusWidth, bodyHeight} = useRemoteLayout();
+  const isTall = bodyHeight >= MIN_TALL_BODY_HEIGHT;
+  const mirrorHeight = Math.round(bodyHeight * (isLandscape ? 0.42 : 0.265));
+  const mainHeight = Math.round(bodyHeight * (isLandscape ? 0.42 : 0.18));
+  const buttonProps = {panel, isOffline, surface: 'light'} as const;
+  const buttons = (
+    <>
+      <View style={[styles.tiles, isTall && styles.tallTiles]}>
+        <PauseAndStopTiles {...buttonProps} />
+        <ControlTile
+          icon={SkipForwardIcon}
+          label="Skip to end"
+          surface="light"
+          isDisabled={isOffline || !isSkipOffered(panel.session)}
+          onPress={() => panel.openOverlay('skip')}
+        />
+      </View>
+      <MainButton
+        {...buttonProps}
+        size={mainHeight >= 110 ? 'large' : 'medium'}
+        style={{height: mainHeight}}
+      />
+      <EmergencyButton
+        onPress={panel.raiseEmergency}
+        style={isTall ? styles.tallEmergency : styles.emergency}
+      />
+    </>
+  );
+  return (
+    <RemoteScreen
+      title={panel.session.format.name}
+      testID="controller-screen"
+      onBack={onLeave}
+      action={
+        <IconButton
+          icon={EllipsisIcon}
+          label="More"
+          variant="onDark"
+          onPress={() => panel.openOverlay('more')}
+        />
+      }
+      buttons={buttons}>
+      <MirrorCard view={view} width={statusWidth} height={mirrorHeight} />
+      <ScrollView
+        style={styles.devices}
+        contentContainerStyle={styles.devicesContent}>
+        {children}
+      </ScrollView>
+    </RemoteScreen>
+  );
+}

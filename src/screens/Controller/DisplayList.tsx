@@ -1,0 +1,109 @@
+import {View} from 'react-native';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  PlusIcon,
+  SmartphoneIcon,
+  TabletIcon,
+  TvIcon,
+} from '../../components';
+import {DeviceRow, PeerRow} from '../../components/timer';
+import {LINK_FAILURE_MESSAGES, type DisplayInfo} from '../../network';
+import type {TimerView} from '../../timer';
+
+export function getDisplayName(display: DisplayInfo): string {
+  return display.isHeadless ? 'This phone' : display.name;
+}
+
+function describeState(display: DisplayInfo, view: TimerView): string {
+  if (display.failure && display.failure !== 'unreachable') {
+    return LINK_FAILURE_MESSAGES[display.failure];
+  }
+  if (display.status !== 'connected') {
+    return 'Not answering';
+  }
+  if (display.isHeadless) {
+    return 'For computers and TVs';
+  }
+  return display.isSynchronized
+    ? [view.phaseLabel, !view.isEmergency && view.detailLabel]
+        .filter(Boolean)
+        .join(' · ')
+    : 'Catching up';
+}
+
+interface DisplayListProps {
+  displays: readonly DisplayInfo[];
+  view: TimerView;
+  onRemove(display: DisplayInfo): void;
+  onReconnect(display: DisplayInfo): void;
+  onAdd(): void;
+  onUseComputer(): void;
+}
+
+export function DisplayList({
+  displays,
+  view,
+  onRemove,
+  onReconnect,
+  onAdd,
+  onUseComputer,
+}: DisplayListProps) {
+  const unconfirmedNames = displays
+    .filter(display => display.isEmergencyUnconfirmed)
+    .map(getDisplayName);
+  return (
+    <>
+      {unconfirmedNames.length > 0 && (
+        <Notice
+          tone="error"
+          title={`Not stopped yet: ${unconfirmedNames.join(', ')}`}
+          message="The emergency stop has not been confirmed there. Stop the line by voice or whistle."
+        />
+      )}
+      <Card isList={displays.length > 0} testID="display-list">
+        {displays.length === 0 && (
+          <EmptyState
+            title="No display is linked"
+            message="Add one, and it goes on from here."
+          />
+        )}
+        {displays.map(display => (
+          <View key={display.deviceId}>
+            <DeviceRow
+              name={getDisplayName(display)}
+              description={describeState(display, view)}
+              icon={display.isHeadless ? SmartphoneIcon : TabletIcon}
+              status={
+                display.status === 'connecting'
+                  ? 'reconnecting'
+                  : display.status
+              }
+              onRemove={() => onRemove(display)}
+              onReconnect={() => onReconnect(display)}
+            />
+            {display.peers
+              .filter(peer => peer.role !== 'controller')
+              .map((peer, index) => (
+                <PeerRow key={index} peer={peer} isNested />
+              ))}
+          </View>
+        ))}
+      </Card>
+      <Button
+        label="Add a display"
+        icon={PlusIcon}
+        variant="outline"
+        onPress={onAdd}
+      />
+      <Button
+        label="Use a computer or TV"
+        icon={TvIcon}
+        variant="outline"
+        onPress={onUseComputer}
+      />
+    </>
+  );
+}
