@@ -1,0 +1,95 @@
+import {applyCommand, REFUSAL_MESSAGES} from '../../timer';
+import type {Command, Refusal, Session} from '../../timer';
+import type {CommandError} from '../protocol';
+import {createRestartableTimer} from '../restartableTimer';
+import type {SessionClock} from '../sessionClock';
+import type {DisplayLink} from './displayLink';
+
+/** A command expires after 1 s, and its answer needs time to return. */
+const CONFIRMATION_TIMEOUT_MS = 1500;
+const MAX_RESEND_COUNT = 3;
+
+export type CommandFailure = Refusal | 'unconfirmed';
+
+export const COMMAND_FAILURE_MESSAGES: Record<CommandFailure, string> = {
+  ...REFUSAL_MESSAGES,
+  unconfirmed: 'No display confirmed that press. Check the connection.',
+};
+
+interface PendingCommand {
+  command: Command;
+  seq: number;
+  resendCount: number;
+  /** The links that have not refused it. */
+  links: Set<DisplayLink>;
+}
+
+interface CommandSenderOptions {
+  clock: SessionClock;
+  /** What the displays have confirmed. */
+  getSession(): Session | null;
+  getLinks(): DisplayLink[];
+  onFailure(failure: CommandFailure): void;
+}
+
+function parseFailure(message: string): Refusal {
+  const refusals = Object.keys(REFUSAL_MESSAGES) as Refusal[];
+  return refusals.find(refusal => refusal === message) ?? 'not applicable';
+}
+
+/** Sends each command at once or never, and reports one that no display took. */
+export function createCommandSender(options: CommandSenderOptions) {
+  const {clock, getSession, onFailure} = options;
+  const confirmationTimer = createRestartableTimer(clock);
+  let pending: PendingCommand | null = null;
+
+  function send(command: Command, resendCount = 0) {
+    const links = options
+      .getLinks()
+      .filter(link => link.getState().status === 'connected');
+    if (links.length === 0) {
+      onFailure('unconfirmed');
+      return;
+    }
+    const {type, ...fields} = command;
+    const seq = (getSession()?.seq ?? 0) + 1;
+    const issuedAtMs = Math.floor(clock.getNowMs());
+    pending = {command, seq, resendCount, links: new Set(links)};
+    confirmationTimer.start(CONFIRMATION_TIMEOUT_MS, () => {
+      pending = null;
+      if ((getSession()?.seq ?? 0) < seq) {
+        onFailure('unconfirmed');
+      }
+    });
+    links.forEach(link => link.emit(type, {...fields, seq, issuedAtMs}));
+  }
+
+  function isWorthResending({command, resendCount}: PendingCommand): boolean {
+    const session = getSession();
+    return (
+      (command.type === 'pause' || command.type === 'stop') &&
+      resendCount < MAX_RESEND_COUNT &&
+      session !== null &&
+      applyCommand(session, command, clock.getNowMs()).refusal === null
+    );
+  }
+
+  function handleError(link: DisplayLink, {message, seq}: CommandError) {
+    if (pending?.seq !== seq || !pending.links.delete(link)) {
+      return;
+    }
+    if (message === 'stale' && isWorthResending(pending)) {
+      send(pending.command, pending.resendCount + 1);
+    } else if (pending.links.size === 0) {
+      confirmationTimer.cancel();
+      pending = null;
+      onFailure(parseFailure(message));
+    }
+  }
+
+  return {
+    send: (command: Command) => send(command),
+    handleError,
+    close: confirmationTimer.cancel,
+  };
+}

@@ -1,0 +1,170 @@
+import type {Clock} from '../../services';
+import {parseSession, parseWithSchema} from '../../timer';
+import type {Session} from '../../timer';
+import {
+  errorSchema,
+  parseOk,
+  peersSchema,
+  PROTOCOL_VERSION,
+  REFUSED_MESSAGES,
+  refusedSchema,
+  SILENCE_TIMEOUT_MS,
+} from '../protocol';
+import type {CommandError, Hello, Peer, RefusedReason} from '../protocol';
+import {createRestartableTimer} from '../restartableTimer';
+import type {Channel} from '../transport/channel';
+import {startHeartbeat} from './heartbeat';
+import type {PingFields} from './heartbeat';
+
+/** Long enough for the handshake under heavy delay. */
+const HANDSHAKE_TIMEOUT_MS = 8000;
+
+export type ConnectChannel = (url: string, onOpen: () => void) => Channel;
+
+/** A display that has accepted the client, and whose clock is measured. */
+export interface Handshake {
+  deviceId: string;
+  name: string;
+  session: Session;
+  /** The display's session clock minus the client's device clock. */
+  offsetMs: number;
+}
+
+/** Raised only after `onReady`. */
+export interface DisplayListener {
+  onState(session: Session): void;
+  onError(error: CommandError): void;
+  onOffset?(offsetMs: number): void;
+  getPingFields?(offsetMs: number): PingFields;
+}
+
+interface ConnectionOptions {
+  url: string;
+  hello: Hello;
+  deviceClock: Clock;
+  connectChannel: ConnectChannel;
+  listener: DisplayListener;
+  onReady(handshake: Handshake): void;
+  onPeers(peers: Peer[]): void;
+  /** Not called after `close`. */
+  onEnd(refusedReason: RefusedReason | null): void;
+}
+
+export interface Connection {
+  /** False until the transport has connected. */
+  isOpen(): boolean;
+  emit(event: string, payload: unknown): void;
+  sendPing(): void;
+  close(): void;
+}
+
+function parseRefusedReason(payload: unknown): RefusedReason {
+  const reason = parseWithSchema(refusedSchema, payload)?.reason;
+  const knownReasons = Object.keys(REFUSED_MESSAGES) as RefusedReason[];
+  return knownReasons.find(known => known === reason) ?? 'protocol version';
+}
+
+/** One attempt to link: `hello`, the clock offset, and then validated events. */
+export function openConnection(options: ConnectionOptions): Connection {
+  const {deviceClock, listener} = options;
+  const silenceTimer = createRestartableTimer(deviceClock);
+  let display: Omit<Handshake, 'offsetMs'> | null = null;
+  let heartbeat: ReturnType<typeof startHeartbeat> | null = null;
+  let phase: 'connecting' | 'open' | 'ready' | 'closed' = 'connecting';
+
+  const channel = options.connectChannel(options.url, () => {
+    phase = 'open';
+    channel.emit('hello', {
+      ...options.hello,
+      protocolVersion: PROTOCOL_VERSION,
+    });
+  });
+  const cancelHandshakeTimeout = deviceClock.startTimer(
+    HANDSHAKE_TIMEOUT_MS,
+    () => end(null),
+  );
+
+  function close() {
+    phase = 'closed';
+    cancelHandshakeTimeout();
+    silenceTimer.cancel();
+    heartbeat?.stop();
+    channel.close();
+  }
+
+  function end(refusedReason: RefusedReason | null) {
+    if (phase !== 'closed') {
+      close();
+      options.onEnd(refusedReason);
+    }
+  }
+
+  function handleOffset(offsetMs: number) {
+    if (phase === 'ready') {
+      listener.onOffset?.(offsetMs);
+    } else if (display) {
+      phase = 'ready';
+      cancelHandshakeTimeout();
+      options.onReady({...display, offsetMs});
+    }
+  }
+
+  function handleOk(payload: unknown) {
+    display = parseOk(payload);
+    if (!display) {
+      end('protocol version');
+      return;
+    }
+    heartbeat = startHeartbeat({
+      channel,
+      deviceClock,
+      getPingFields: offsetMs => listener.getPingFields?.(offsetMs) ?? {},
+      onOffset: handleOffset,
+    });
+  }
+
+  function handleState(session: Session | null) {
+    if (!session) {
+      // Running on from an older state could give a wrong signal.
+      end(null);
+    } else if (phase === 'ready') {
+      listener.onState(session);
+    } else if (display) {
+      display = {...display, session};
+    }
+  }
+
+  function handleEvent(event: string, payload: unknown) {
+    if (event === 'refused') {
+      end(parseRefusedReason(payload));
+    } else if (!display) {
+      if (event === 'ok') {
+        handleOk(payload);
+      }
+    } else if (event === 'pong') {
+      heartbeat?.handlePong(payload);
+    } else if (event === 'state') {
+      handleState(parseSession(payload));
+    } else if (event === 'peers') {
+      options.onPeers(parseWithSchema(peersSchema, payload) ?? []);
+    } else if (event === 'error' && phase === 'ready') {
+      const error = parseWithSchema(errorSchema, payload);
+      if (error) {
+        listener.onError(error);
+      }
+    }
+  }
+
+  channel.onEvent(handleEvent);
+  channel.onActivity(() =>
+    silenceTimer.start(SILENCE_TIMEOUT_MS, () => end(null)),
+  );
+  channel.onClose(() => end(null));
+
+  return {
+    isOpen: () => phase === 'open' || phase === 'ready',
+    emit: (event, payload) => channel.emit(event, payload),
+    sendPing: () => heartbeat?.sendPing(),
+    close,
+  };
+}

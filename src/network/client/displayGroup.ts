@@ -1,0 +1,240 @@
+import isEqual from 'fast-deep-equal';
+import type {Clock} from '../../services';
+import {addEmergencyIds, createEmergencyId, replaceSession} from '../../timer';
+import type {Command, Format, Session} from '../../timer';
+import type {PairingTarget} from '../pairing';
+import {MAX_DISPLAY_COUNT} from '../protocol';
+import type {SessionClock} from '../sessionClock';
+import {createCommandSender} from './commandSender';
+import type {CommandFailure} from './commandSender';
+import type {ConnectChannel, Handshake} from './connection';
+import {openDisplayLink} from './displayLink';
+import type {LinkFailure, LinkState} from './displayLink';
+import {
+  describeMember,
+  getArenaSides,
+  isConnected,
+  isShowing,
+} from './groupMember';
+import type {DisplayInfo, GroupMember} from './groupMember';
+import {createGroupSession} from './groupSession';
+
+export type AddFailure = LinkFailure | 'too many displays' | 'cancelled';
+
+export interface DisplayGroupOptions {
+  deviceId: string;
+  name: string;
+  deviceClock: Clock;
+  /** Taken from the first display, and then given to all of them. */
+  clock: SessionClock;
+  connectChannel: ConnectChannel;
+  /** From before a restart. Without one, the first display supplies it. */
+  session: Session | null;
+  onSession(session: Session): void;
+  onDisplaysChange(displays: DisplayInfo[]): void;
+  onCommandFailure(failure: CommandFailure): void;
+}
+
+export interface AddOptions {
+  /** For a display that was in the group before a restart. */
+  known?: {deviceId: string; name: string};
+  /** Reaches the controller's own server, without a socket. */
+  connectHeadless?: ConnectChannel;
+}
+
+export type DisplayGroup = ReturnType<typeof createDisplayGroup>;
+
+/** The controller's side of the protocol: keeps its displays synchronized. */
+export function createDisplayGroup(options: DisplayGroupOptions) {
+  const {clock, deviceClock} = options;
+  /** Members, and pairing attempts that have no `deviceId` yet. */
+  const entries = new Map<GroupMember, (failure: AddFailure | null) => void>();
+  let displays: DisplayInfo[] = [];
+  let hadShowingMember = false;
+  let announcedGroup = {};
+
+  const getMembers = () =>
+    [...entries.keys()].filter(member => member.deviceId !== null);
+  const findMember = (deviceId: string) =>
+    getMembers().find(member => member.deviceId === deviceId);
+
+  const groupSession = createGroupSession({...options, getMembers});
+  const sender = createCommandSender({
+    clock,
+    getSession: groupSession.getSession,
+    getLinks: () => getMembers().map(member => member.link),
+    onFailure: options.onCommandFailure,
+  });
+
+  function updateIsolation(members: GroupMember[]) {
+    const hasShowingMember = members.some(isShowing);
+    // A sole display runs on by itself, and so does the controller's copy.
+    const isHoldExpected =
+      members.length > 1 || members.some(member => member.isHeadless);
+    if (hasShowingMember !== hadShowingMember) {
+      groupSession.setIsolated(!hasShowingMember && isHoldExpected);
+    }
+    hadShowingMember = hasShowingMember;
+  }
+
+  function update() {
+    const members = getMembers();
+    updateIsolation(members);
+    const group = {count: members.length, arenaSides: getArenaSides(members)};
+    if (!isEqual(group, announcedGroup)) {
+      announcedGroup = group;
+      members.forEach(member => member.link.sendPing());
+    }
+    groupSession.synchronize();
+
+    const session = groupSession.getSession();
+    const next = members.flatMap(member => describeMember(member, session));
+    if (!isEqual(next, displays)) {
+      displays = next;
+      options.onDisplaysChange(displays);
+    }
+  }
+
+  function deleteMember(member: GroupMember, failure: AddFailure) {
+    entries.get(member)?.(failure);
+    entries.delete(member);
+    member.link.close();
+  }
+
+  function handleReady(member: GroupMember, handshake: Handshake) {
+    const previous = findMember(handshake.deviceId);
+    if (previous && previous !== member) {
+      deleteMember(previous, 'cancelled');
+    }
+    const otherDisplays = getMembers().filter(
+      other => other !== member && !other.isHeadless,
+    );
+    if (!member.isHeadless && otherDisplays.length >= MAX_DISPLAY_COUNT) {
+      deleteMember(member, 'too many displays');
+      return;
+    }
+    member.deviceId = handshake.deviceId;
+    member.name = handshake.name;
+    groupSession.handleHandshake(member, handshake, previous !== undefined);
+    // The display needs the group's clock before it gets the group's session.
+    member.link.sendPing();
+    update();
+    entries.get(member)?.(null);
+  }
+
+  function handleLinkChange(member: GroupMember, {failure}: LinkState) {
+    if (failure && member.deviceId === null) {
+      deleteMember(member, failure);
+    }
+    update();
+  }
+
+  function createMember(target: PairingTarget, addOptions: AddOptions) {
+    const {known, connectHeadless} = addOptions;
+    const {deviceId, name} = options;
+    const member: GroupMember = {
+      deviceId: known?.deviceId ?? null,
+      name: known?.name ?? '',
+      isHeadless: connectHeadless !== undefined,
+      reportedSession: null,
+      expectedSession: null,
+      isJoining: false,
+      link: openDisplayLink({
+        target,
+        identity: {deviceId, name, role: 'controller', arenaSide: null},
+        deviceClock,
+        connectChannel: connectHeadless ?? options.connectChannel,
+        isKnown: known !== undefined,
+        listener: {
+          onState(session) {
+            groupSession.handleState(member, session);
+            update();
+          },
+          onError: error => sender.handleError(member.link, error),
+          getPingFields: offsetMs => ({
+            clockOffsetMs: clock.getOffsetMs() - offsetMs,
+            displayCount: getMembers().length,
+            arenaSides: getArenaSides(
+              getMembers().filter(other => other !== member),
+            ),
+          }),
+        },
+        onReady: handshake => handleReady(member, handshake),
+        onChange: state => handleLinkChange(member, state),
+      }),
+    };
+    return member;
+  }
+
+  /** Shown here at once. A display that misses it gets it with a `sync`. */
+  function raiseEmergency(session: Session) {
+    const nowMs = Math.floor(clock.getNowMs());
+    const emergencyId = createEmergencyId(session, nowMs);
+    const added = {emergencyIds: [emergencyId], clearedEmergencyIds: []};
+    sender.send({type: 'emergency', emergencyId});
+    groupSession.setSession(addEmergencyIds(session, added, nowMs));
+    update();
+  }
+
+  if (options.session) {
+    groupSession.setSession(options.session);
+  }
+
+  return {
+    /** Resolves with null once the display is linked. */
+    addDisplay(target: PairingTarget, addOptions: AddOptions = {}) {
+      return new Promise<AddFailure | null>(resolve => {
+        entries.set(createMember(target, addOptions), resolve);
+        update();
+      });
+    },
+
+    cancelPairing() {
+      [...entries.keys()]
+        .filter(member => member.deviceId === null)
+        .forEach(member => deleteMember(member, 'cancelled'));
+    },
+
+    removeDisplay(deviceId: string) {
+      const member = findMember(deviceId);
+      if (member) {
+        deleteMember(member, 'cancelled');
+        update();
+      }
+    },
+
+    reconnect(deviceId: string, target?: PairingTarget) {
+      findMember(deviceId)?.link.reconnect(target);
+    },
+
+    retryNow() {
+      getMembers().forEach(member => member.link.retryNow());
+    },
+
+    send(command: Command) {
+      const session = groupSession.getSession();
+      if (command.type === 'emergency' && session) {
+        raiseEmergency(session);
+      } else {
+        sender.send(command);
+      }
+    },
+
+    loadFormat(format: Format) {
+      const session = groupSession.getSession();
+      if (!session || !getMembers().some(isConnected)) {
+        options.onCommandFailure('unconfirmed');
+        return;
+      }
+      const nowMs = Math.floor(clock.getNowMs());
+      groupSession.setSession(replaceSession(session, format, nowMs));
+      update();
+    },
+
+    close() {
+      [...entries.keys()].forEach(member => deleteMember(member, 'cancelled'));
+      sender.close();
+      groupSession.close();
+    },
+  };
+}

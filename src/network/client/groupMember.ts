@@ -1,0 +1,75 @@
+import type {Session, Side} from '../../timer';
+import type {DisplayLink, LinkState} from './displayLink';
+
+/** One display of a controller. */
+export interface GroupMember {
+  link: DisplayLink;
+  /** Null until the display has answered for the first time. */
+  deviceId: string | null;
+  name: string;
+  /** The controller's own server, which shows the timer only on its pages. */
+  isHeadless: boolean;
+  /** What the display last reported. */
+  reportedSession: Session | null;
+  /** What it will hold once the last `sync` has arrived. */
+  expectedSession: Session | null;
+  /** True until a newly added display has taken the group's session. */
+  isJoining: boolean;
+}
+
+export interface DisplayInfo extends LinkState {
+  deviceId: string;
+  name: string;
+  isHeadless: boolean;
+  /** True if the display is connected and has reported the group's last command. */
+  isSynchronized: boolean;
+  /** True while the display has not confirmed an emergency of the group. */
+  isEmergencyUnconfirmed: boolean;
+}
+
+export function isConnected(member: GroupMember): boolean {
+  return member.link.getState().status === 'connected';
+}
+
+/** True if archers can see the group's session on this member. */
+export function isShowing(member: GroupMember): boolean {
+  const hasPage = member.link
+    .getState()
+    .peers.some(peer => peer.role === 'display' && peer.status === 'connected');
+  return isConnected(member) && (!member.isHeadless || hasPage);
+}
+
+export function getArenaSides(members: readonly GroupMember[]): Side[] {
+  const sides = members
+    .flatMap(member => member.link.getState().peers)
+    .flatMap(peer =>
+      peer.status === 'connected' ? (peer.arenaSide ?? []) : [],
+    );
+  return [...new Set(sides)];
+}
+
+/** Empty for a member that has never answered. */
+export function describeMember(
+  member: GroupMember,
+  session: Session | null,
+): DisplayInfo[] {
+  const {deviceId, name, isHeadless, reportedSession} = member;
+  if (deviceId === null) {
+    return [];
+  }
+  const isSynchronized =
+    isConnected(member) &&
+    reportedSession?.changedAtMs === session?.changedAtMs;
+  const isEmergencyUnconfirmed =
+    session?.isEmergency === true && !reportedSession?.isEmergency;
+  return [
+    {
+      ...member.link.getState(),
+      deviceId,
+      name,
+      isHeadless,
+      isSynchronized,
+      isEmergencyUnconfirmed,
+    },
+  ];
+}

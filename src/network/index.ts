@@ -1,0 +1,15 @@
+export * from './address';
+export * from './client';
+export * from './client/displayGroup';
+export type {DisplayInfo} from './client/groupMember';
+export * from './pairing';
+export {DEFAULT_PORT, deviceIdSchema, MAX_DISPLAY_COUNT} from './protocol';
+export * from './restartableTimer';
+export type {HostClient} from './server/clientRegistry';
+export * from './server/displayHost';
+export {PAGE_HTML} from './server/generated/pageHtml';
+export * from './server/localChannel';
+export * from './sessionRunner';
+export {openChannel} from './transport/openChannel';
+export {startSocketServer} from './transport/socketServer';
+export type {SocketServer} from './transport/socketServer';

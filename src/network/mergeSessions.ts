@@ -1,0 +1,103 @@
+import isEqual from 'fast-deep-equal';
+import {
+  addEmergencyIds,
+  advanceSession,
+  COMMAND_EXPIRY_MS,
+  completeLastSecond,
+  isEndOver,
+  isRunning,
+  pausePhase,
+} from '../timer';
+import type {Session} from '../timer';
+import {MAX_CLOCK_CORRECTION_MS} from './protocol';
+
+export interface MergeOptions {
+  own: Session;
+  incoming: Session;
+  /**
+   * `own` and `incoming` win outright. Otherwise the later `changedAtMs` wins,
+   * and the value says which session wins a tie.
+   */
+  priority: 'own' | 'incoming' | 'own on tie' | 'incoming on tie';
+  /** True on a controller with several displays. */
+  isGroup: boolean;
+  nowMs: number;
+}
+
+function markChanged(session: Session, nowMs: number): Session {
+  return {...session, changedAtMs: Math.max(nowMs, session.changedAtMs + 1)};
+}
+
+/** Pauses a running session that nobody on this line has been warned of. */
+export function pauseUnannounced(session: Session, nowMs: number): Session {
+  if (!isRunning(session)) {
+    return session;
+  }
+  const paused = pausePhase(completeLastSecond(session, nowMs), nowMs);
+  return markChanged({...paused, transition: 'halt'}, nowMs);
+}
+
+function isHolding(session: Session): boolean {
+  return session.isIsolated && session.state === 'idle';
+}
+
+function selectOnTie({own, incoming, priority}: MergeOptions): Session {
+  // Three signals have sounded somewhere, so a display's hold cannot undo them.
+  if (isEndOver(own) && isHolding(incoming)) {
+    return own;
+  }
+  return priority === 'own on tie' ? own : incoming;
+}
+
+function selectWinner(options: MergeOptions): Session {
+  const {own, incoming, priority, isGroup, nowMs} = options;
+  if (priority === 'own' || priority === 'incoming') {
+    return options[priority];
+  }
+  if (incoming.changedAtMs === own.changedAtMs) {
+    return selectOnTie(options);
+  }
+  if (incoming.changedAtMs < own.changedAtMs) {
+    return own;
+  }
+  const isLate = nowMs - incoming.changedAtMs > COMMAND_EXPIRY_MS;
+  return isGroup && isLate ? pauseUnannounced(incoming, nowMs) : incoming;
+}
+
+/** One session from two. It keeps the raised and cleared emergencies of both. */
+export function mergeSessions(options: MergeOptions): Session {
+  const {nowMs} = options;
+  const own = advanceSession(options.own, nowMs);
+  const incoming = advanceSession(options.incoming, nowMs);
+  const winner = selectWinner({...options, own, incoming});
+
+  const merged = addEmergencyIds(
+    winner,
+    {
+      emergencyIds: [...own.emergencyIds, ...incoming.emergencyIds],
+      clearedEmergencyIds: [
+        ...own.clearedEmergencyIds,
+        ...incoming.clearedEmergencyIds,
+      ],
+    },
+    nowMs,
+  );
+  const hasFrozen = isRunning(winner) && !isRunning(merged);
+  return {
+    ...(hasFrozen ? markChanged(merged, nowMs) : merged),
+    seq: Math.max(own.seq, incoming.seq),
+  };
+}
+
+/** Looks ahead, since one device may already have passed a deadline. */
+export function isSameSession(
+  left: Session,
+  right: Session,
+  nowMs: number,
+): boolean {
+  const horizonMs = nowMs + MAX_CLOCK_CORRECTION_MS;
+  return isEqual(
+    advanceSession(left, horizonMs),
+    advanceSession(right, horizonMs),
+  );
+}
