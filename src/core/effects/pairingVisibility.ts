@@ -1,0 +1,65 @@
+import type {Unsubscribe} from '../../services';
+import {isRunning, SIDES} from '../../timer';
+import type {CoreContext} from '../context';
+import {pairingVisibilityChanged} from '../slices/timer.slice';
+import {observeStore} from '../store';
+import type {RootState} from '../store';
+import {combineSubscriptions} from './subscriptions';
+
+function selectIsUrgent({timer: {session}}: RootState): boolean {
+  return session !== null && (isRunning(session) || session.isEmergency);
+}
+
+/** True once the devices that the pairing screen is there for have joined. */
+function selectIsComplete({timer}: RootState): boolean {
+  const {role, session, clients, arenaSides} = timer;
+  if (session?.format.kind === 'arena' && !session.hasStarted) {
+    return arenaSides.length === SIDES.length;
+  }
+  const awaitedRole = role === 'controller' ? 'display' : 'controller';
+  return clients.some(
+    client => client.role === awaitedRole && client.status === 'connected',
+  );
+}
+
+function selectIsControllerLost(state: RootState): boolean {
+  const {role, clients} = state.timer;
+  return (
+    role === 'display' &&
+    !selectIsUrgent(state) &&
+    clients.some(
+      client => client.role === 'controller' && client.status === 'lost',
+    )
+  );
+}
+
+function selectIsArenaUnfilled(state: RootState): boolean {
+  const {role, session} = state.timer;
+  return (
+    role === 'display' &&
+    session?.format.kind === 'arena' &&
+    !session.hasStarted &&
+    !selectIsUrgent(state) &&
+    !selectIsComplete(state)
+  );
+}
+
+/** Each rule acts when its condition begins, so the operator can override it. */
+export function startPairingVisibilityEffect({
+  store,
+}: CoreContext): Unsubscribe {
+  const addRule = (select: (state: RootState) => boolean, isVisible: boolean) =>
+    observeStore(store, select, hasBegun => {
+      if (hasBegun) {
+        store.dispatch(pairingVisibilityChanged(isVisible));
+      }
+    });
+
+  return combineSubscriptions(
+    addRule(selectIsUrgent, false),
+    addRule(({timer}) => timer.session?.isEmergency === true, false),
+    addRule(selectIsComplete, false),
+    addRule(selectIsControllerLost, true),
+    addRule(selectIsArenaUnfilled, true),
+  );
+}

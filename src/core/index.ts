@@ -1,0 +1,11 @@
+export {startRuntime} from './runtime';
+export type {Runtime} from './runtime';
+export * from './selectors';
+export type {RememberedDevice} from './slices/devices.slice';
+export type {SavedTimer} from './slices/resume.slice';
+export type {Settings} from './slices/settings.slice';
+export type {NearbyDisplay} from './slices/system.slice';
+export type {Role} from './slices/timer.slice';
+export type {RootState} from './store';
+export {PAIR_FAILURE_MESSAGES} from './timerActions';
+export type {PairFailure, PairRole} from './timerActions';

@@ -1,0 +1,27 @@
+import type {Notice} from '../notices';
+import type {RecordKey} from './recordStorage';
+
+const RECORD_NAMES: Record<RecordKey, string> = {
+  settings: 'your settings',
+  identity: 'this device’s name',
+  formats: 'your custom formats',
+  devices: 'the remembered devices',
+  resume: 'the round in progress',
+};
+
+export function createReadFailureNotice(keys: readonly RecordKey[]): Notice {
+  const names = keys.map(key => RECORD_NAMES[key]).join(' and ');
+  return {
+    tone: 'error',
+    title: 'Some saved data could not be read',
+    message: `This affects ${names}. Nothing was deleted, and everything else has loaded.`,
+  };
+}
+
+export function createWriteFailureNotice(key: RecordKey): Notice {
+  return {
+    tone: 'error',
+    title: `Could not save ${RECORD_NAMES[key]}`,
+    message: 'The device’s storage may be full. The timer still works.',
+  };
+}

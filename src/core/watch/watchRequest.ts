@@ -1,0 +1,43 @@
+import {object, string} from 'yup';
+import type {ObjectSchema} from 'yup';
+import {countSchema, parseWithSchema, timeSchema} from '../../timer';
+import type {Refusal} from '../../timer';
+import type {WatchRequest} from './messages';
+
+/** The watch's estimate of `issuedAtMs` is early by the link's one-way delay. */
+const REQUEST_EXPIRY_MS = 1500;
+
+const requestSchema: ObjectSchema<WatchRequest> = object({
+  type: string()
+    .required()
+    .oneOf(['refresh', 'start', 'next', 'pause', 'stop', 'emergency'] as const),
+  seq: countSchema.required(),
+  issuedAtMs: timeSchema.required(),
+})
+  .json()
+  .required();
+
+export function parseWatchRequest(message: string): WatchRequest | null {
+  return parseWithSchema(requestSchema, message);
+}
+
+/** `nowMs` is on the device clock. Null if the request may take effect. */
+export function checkWatchRequest(
+  {type, seq, issuedAtMs}: WatchRequest,
+  sessionSeq: number,
+  nowMs: number,
+): Refusal | null {
+  const isStale = seq !== sessionSeq;
+  const isExpired = nowMs - issuedAtMs > REQUEST_EXPIRY_MS;
+  if (type === 'emergency') {
+    return null;
+  }
+  // Halting is safe, unless it was meant for a state that is long gone.
+  if (type === 'pause' || type === 'stop') {
+    return isStale && isExpired ? 'expired' : null;
+  }
+  if (isStale) {
+    return 'stale';
+  }
+  return isExpired ? 'expired' : null;
+}
