@@ -1,4 +1,4 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import type {Unsubscribe} from '../services';
 import {
@@ -18,16 +18,17 @@ import {systemSlice} from './slices/system.slice';
 import {timerSlice} from './slices/timer.slice';
 
 export function createStore({createPersistedReducer: persist}: RecordStorage) {
+  const reducer = combineReducers({
+    settings: persist('settings', settingsSlice.reducer, parseSettingsRecord),
+    identity: persist('identity', identitySlice.reducer, parseIdentityRecord),
+    formats: persist('formats', formatsSlice.reducer, parseFormatsRecord),
+    devices: persist('devices', devicesSlice.reducer, parseDevicesRecord),
+    resume: persist('resume', resumeSlice.reducer, parseResumeRecord),
+    timer: timerSlice.reducer,
+    system: systemSlice.reducer,
+  });
   return configureStore({
-    reducer: {
-      settings: persist('settings', settingsSlice.reducer, parseSettingsRecord),
-      identity: persist('identity', identitySlice.reducer, parseIdentityRecord),
-      formats: persist('formats', formatsSlice.reducer, parseFormatsRecord),
-      devices: persist('devices', devicesSlice.reducer, parseDevicesRecord),
-      resume: persist('resume', resumeSlice.reducer, parseResumeRecord),
-      timer: timerSlice.reducer,
-      system: systemSlice.reducer,
-    },
+    reducer,
     // The default checks walk the whole state on each action, and reject the
     // functions in redux-persist's actions.
     middleware: getDefaultMiddleware =>
