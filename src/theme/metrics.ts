@@ -15,6 +15,7 @@ export const sizes = {
   icon: 22,
   iconSmall: 18,
   contentMaxWidth: 640,
+  wideContentMaxWidth: 960,
 } as const;
 
 export const shadows = {

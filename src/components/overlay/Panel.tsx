@@ -2,6 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -40,6 +41,8 @@ export function Panel({
     () => new Animated.Value(isMotionReduced ? 0 : ENTRY_DISTANCE),
   );
   useEffect(() => {
+    // The keyboard of the screen beneath would cover the panel.
+    Keyboard.dismiss();
     const animation = Animated.timing(offset, {
       toValue: 0,
       duration: ENTRY_DURATION_MS,

@@ -1,0 +1,86 @@
+import type {FormikProps} from 'formik';
+import type {Ref} from 'react';
+import {View, type TextInput} from 'react-native';
+import {
+  AppText,
+  Card,
+  NumberField,
+  SegmentedControl,
+  SwitchRow,
+  TextField,
+} from '../../components';
+import {FIELD_RANGES, FIELDS_BY_KIND, type FormatDraft} from '../../timer';
+import {changeDraftKind, getNumberFields, type TypedField} from './draft';
+import {getFieldPresentation} from './labels';
+import {styles} from './styles';
+import {TypeField} from './TypeField';
+
+const ROTATION_OPTIONS = [
+  {value: 'none', label: 'None'},
+  {value: 'ab_cd', label: 'AB/CD'},
+] as const;
+
+export interface FormatFieldsProps {
+  form: FormikProps<FormatDraft>;
+  getInputRef(field: TypedField): Ref<TextInput>;
+}
+
+export function FormatFields({form, getInputRef}: FormatFieldsProps) {
+  const {values, errors, touched} = form;
+  const fields = FIELDS_BY_KIND[values.kind];
+
+  const getInputProps = (field: TypedField) => ({
+    ref: getInputRef(field),
+    value: values[field],
+    error: touched[field] ? errors[field] : undefined,
+    onChangeText: (text: string) => form.setFieldValue(field, text),
+    onBlur: () => form.setFieldTouched(field),
+  });
+
+  return (
+    <>
+      <Card>
+        <TextField
+          label="Name"
+          placeholder="For example, Club night"
+          {...getInputProps('name')}
+        />
+        <TypeField
+          kind={values.kind}
+          onChange={kind => form.setValues(changeDraftKind(values, kind))}
+        />
+      </Card>
+      <Card isList>
+        {fields.includes('isAlternating') && (
+          <SwitchRow
+            label="Alternating"
+            description="Two teams take turns, each on its own clock"
+            isOn={values.isAlternating}
+            onChange={isAlternating =>
+              form.setValues({...values, isAlternating, rotation: 'none'})
+            }
+          />
+        )}
+        {getNumberFields(values).map(field => (
+          <NumberField
+            key={field}
+            {...FIELD_RANGES[field]}
+            {...getFieldPresentation(field, values)}
+            {...getInputProps(field)}
+          />
+        ))}
+        {fields.includes('rotation') && !values.isAlternating && (
+          <View style={styles.rotation}>
+            <AppText variant="label">Detail rotation</AppText>
+            <SegmentedControl
+              label="Detail rotation"
+              options={ROTATION_OPTIONS}
+              value={values.rotation}
+              onChange={rotation => form.setFieldValue('rotation', rotation)}
+            />
+          </View>
+        )}
+      </Card>
+    </>
+  );
+}

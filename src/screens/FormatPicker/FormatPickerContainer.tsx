@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {ConfirmDialog} from '../../components';
+import {
+  selectCustomFormats,
+  selectSavedTimer,
+  selectSession,
+  type RootState,
+} from '../../core';
+import {useActions, useAppSelector} from '../../hooks';
+import {describePosition, getSessionNoun, type Format} from '../../timer';
+import {Routes, type ScreenProps} from '../routes';
+import {FormatPickerView} from './FormatPickerView';
+
+/** The open or resumable session whose progress a new format would discard. */
+function selectSessionInProgress(state: RootState) {
+  const session = selectSession(state) ?? selectSavedTimer(state)?.session;
+  return session?.hasStarted && session.state !== 'finished' ? session : null;
+}
+
+export function FormatPickerContainer({
+  navigation,
+  route,
+}: ScreenProps<'FormatPicker'>) {
+  const {purpose} = route.params;
+  const actions = useActions();
+  const customFormats = useAppSelector(selectCustomFormats);
+  const session = useAppSelector(selectSessionInProgress);
+  const [pendingFormat, setPendingFormat] = useState<Format | null>(null);
+
+  const openFormat = (format: Format) => {
+    setPendingFormat(null);
+    if (purpose === 'change') {
+      actions.changeFormat(format);
+      navigation.goBack();
+    } else {
+      actions.openTimer(purpose, format);
+    }
+  };
+
+  return (
+    <>
+      <FormatPickerView
+        customFormats={customFormats}
+        onBack={navigation.goBack}
+        onChoose={session ? setPendingFormat : openFormat}
+        onAdd={() => navigation.navigate(Routes.FORMAT_EDITOR, {})}
+        onEdit={({id}) =>
+          navigation.navigate(Routes.FORMAT_EDITOR, {formatId: id})
+        }
+        onDuplicate={({id}) =>
+          navigation.navigate(Routes.FORMAT_EDITOR, {
+            formatId: id,
+            isCopy: true,
+          })
+        }
+      />
+      {session && pendingFormat && (
+        <ConfirmDialog
+          isVisible
+          title={`Leave the current ${getSessionNoun(session.format)}?`}
+          message={`${session.format.name} is at ${describePosition(session).toLowerCase()}. ${pendingFormat.name} will replace it and start from the beginning.`}
+          confirmLabel="Change format"
+          isDestructive
+          onConfirm={() => openFormat(pendingFormat)}
+          onCancel={() => setPendingFormat(null)}
+        />
+      )}
+    </>
+  );
+}

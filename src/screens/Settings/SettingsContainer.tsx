@@ -1,0 +1,53 @@
+import {showToast} from '../../components';
+import {
+  selectDeviceName,
+  selectHasVoice,
+  selectRememberedDevices,
+  selectSettings,
+  selectWatchStatus,
+} from '../../core';
+import {useActions, useAppSelector, useServices} from '../../hooks';
+import type {ScreenProps} from '../routes';
+import {SettingsView} from './SettingsView';
+
+export function SettingsContainer({navigation}: ScreenProps<'Settings'>) {
+  const actions = useActions();
+  const {volume} = useServices();
+
+  const testSound = async () => {
+    try {
+      const [volumeLevel] = await Promise.all([
+        volume.getLevel(),
+        actions.playSoundTest(),
+      ]);
+      if (volumeLevel === 0) {
+        showToast({
+          tone: 'warning',
+          title: 'The volume is at zero',
+          message: 'Turn up the media volume and test again.',
+        });
+      }
+    } catch {
+      showToast({
+        tone: 'error',
+        title: 'The sound could not start',
+        message: 'A call or another app may be using the speaker. Try again.',
+      });
+    }
+  };
+
+  return (
+    <SettingsView
+      settings={useAppSelector(selectSettings)}
+      hasVoice={useAppSelector(selectHasVoice)}
+      deviceName={useAppSelector(selectDeviceName)}
+      rememberedDevices={useAppSelector(selectRememberedDevices)}
+      watchStatus={useAppSelector(selectWatchStatus)}
+      onChangeSettings={actions.updateSettings}
+      onChangeDeviceName={actions.setDeviceName}
+      onTestSound={testSound}
+      onForget={({deviceId}) => actions.forgetDevice(deviceId)}
+      onBack={navigation.goBack}
+    />
+  );
+}
