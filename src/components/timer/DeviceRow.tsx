@@ -8,6 +8,7 @@ import {RefreshCwIcon, XIcon, type IconComponent} from '../icons';
 
 export const LINK_STATUSES = {
   connected: {label: 'Connected', tone: 'success'},
+  connecting: {label: 'Connecting', tone: 'warning'},
   reconnecting: {label: 'Reconnecting', tone: 'warning'},
   lost: {label: 'Lost', tone: 'error'},
 } as const satisfies Record<string, {label: string; tone: Tone}>;

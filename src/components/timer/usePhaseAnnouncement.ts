@@ -17,6 +17,6 @@ function describePhase(view: TimerView): string {
 }
 
 /** The text has no seconds in it, so it is spoken once for each phase. */
-export function usePhaseAnnouncement(view: TimerView | null): void {
-  useAnnouncement(view ? describePhase(view) : undefined);
+export function usePhaseAnnouncement(view: TimerView): void {
+  useAnnouncement(describePhase(view));
 }

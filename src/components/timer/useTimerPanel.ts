@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useActions, useServices} from '../../hooks';
 import {isRunning, type Command, type Session} from '../../timer';
 
 type OverlayName =
@@ -13,7 +14,16 @@ type OverlayName =
   | 'clearEmergency'
   | 'changeFormat'
   | 'devices'
+  | 'removeDisplay'
   | 'leave';
+
+/** These close only when an emergency begins or ends. */
+const PHASE_INDEPENDENT_OVERLAYS: readonly OverlayName[] = [
+  'clearEmergency',
+  'devices',
+  'removeDisplay',
+  'leave',
+];
 
 interface Overlay {
   name: OverlayName;
@@ -38,7 +48,7 @@ export interface TimerPanel {
  * through its phases, so that a sheet does not close at each turn of a match.
  */
 function getSubjectKey(name: OverlayName, session: Session): string {
-  if (name === 'clearEmergency' || name === 'leave' || name === 'devices') {
+  if (PHASE_INDEPENDENT_OVERLAYS.includes(name)) {
     return `${session.isEmergency}`;
   }
   return [
@@ -52,10 +62,9 @@ function getSubjectKey(name: OverlayName, session: Session): string {
 }
 
 /** An overlay closes as soon as its subject changes, so it cannot act on another. */
-export function useTimerPanel(
-  session: Session,
-  onCommand: (command: Command) => void,
-): TimerPanel {
+export function useTimerPanel(session: Session): TimerPanel {
+  const actions = useActions();
+  const {haptics} = useServices();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   if (
     overlay &&
@@ -66,14 +75,18 @@ export function useTimerPanel(
   }
 
   function sendCommand(command: Command) {
-    onCommand(command);
+    actions.sendCommand(command);
+    haptics.play('press');
     setOverlay(null);
   }
 
   return {
     session,
     overlay,
-    openOverlay: name => setOverlay({name, openedSession: session}),
+    openOverlay(name) {
+      haptics.play('press');
+      setOverlay({name, openedSession: session});
+    },
     closeOverlay: () => setOverlay(null),
     sendCommand,
     raiseEmergency: () => sendCommand({type: 'emergency'}),

@@ -2,14 +2,18 @@ import type {Tone} from '../../theme';
 import {getOpponent} from '../../timer';
 import type {Session, Side, TimerView} from '../../timer';
 
-export interface ArenaStatus {
+interface ArenaStatus {
   tone: Tone;
   title: string;
   message: string;
 }
 
 /** What the archer of `side` needs to know about the match. */
-export function getArenaStatus(session: Session, side: Side): ArenaStatus {
+export function getArenaStatus(
+  session: Session,
+  side: Side,
+  isConnected: boolean,
+): ArenaStatus {
   const createStatus = (title: string, message: string, tone: Tone = 'info') =>
     ({title, message, tone}) satisfies ArenaStatus;
   const order =
@@ -19,8 +23,17 @@ export function getArenaStatus(session: Session, side: Side): ArenaStatus {
   if (session.isEmergency) {
     return createStatus(
       'Emergency stop',
-      'Do not shoot. Wait for the director.',
+      isConnected
+        ? 'Do not shoot. Wait for the director.'
+        : 'The display may not have it yet. Call out to stop the line.',
       'error',
+    );
+  }
+  if (!isConnected) {
+    return createStatus(
+      'Reconnecting to the display',
+      'Follow the display and the signals.',
+      'warning',
     );
   }
   if (session.arenaTurn === null) {

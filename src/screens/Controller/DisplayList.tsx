@@ -76,11 +76,7 @@ export function DisplayList({
               name={getDisplayName(display)}
               description={describeState(display, view)}
               icon={display.isHeadless ? SmartphoneIcon : TabletIcon}
-              status={
-                display.status === 'connecting'
-                  ? 'reconnecting'
-                  : display.status
-              }
+              status={display.status}
               onRemove={() => onRemove(display)}
               onReconnect={() => onReconnect(display)}
             />

@@ -7,7 +7,11 @@ import {
 } from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {DoubleTapShield, type TimerPanel} from '../../components/timer';
+import {
+  DoubleTapShield,
+  MutedNotice,
+  type TimerPanel,
+} from '../../components/timer';
 import {colors} from '../../theme';
 import type {TimerView} from '../../timer';
 import {DisplayControls} from './DisplayControls';
@@ -44,6 +48,7 @@ interface DisplayViewProps {
   link: LinkSummary;
   panel: TimerPanel;
   hasController: boolean;
+  isMuted: boolean;
   onShowPairing(): void;
   onExit(): void;
 }
@@ -52,6 +57,7 @@ export function DisplayView({
   view,
   link,
   hasController,
+  isMuted,
   ...controlsProps
 }: DisplayViewProps) {
   const windowSize = useWindowDimensions();
@@ -87,6 +93,16 @@ export function DisplayView({
       <GestureDetector gesture={tap}>
         <View collapsable={false} style={styles.fill}>
           <Face view={view} link={link} layout={layout} />
+          {isMuted && kind === 'word' && (
+            <RegionView
+              region={layout.main}
+              color="transparent"
+              style={styles.mutedRegion}>
+              <View style={styles.mutedNotice}>
+                <MutedNotice />
+              </View>
+            </RegionView>
+          )}
         </View>
       </GestureDetector>
       {controls.isVisible && (

@@ -6,6 +6,8 @@ const GAP = 6;
 export const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.rail},
   fill: {flex: 1},
+  mutedRegion: {alignItems: 'center', justifyContent: 'flex-end'},
+  mutedNotice: {width: '100%', maxWidth: 440, padding: spacing.md},
   // These heights, with the gaps and padding, add up to CONTROLS_HEIGHT.
   controls: {
     flex: 1,

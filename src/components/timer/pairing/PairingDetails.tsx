@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import type {Pairing} from '../../../core';
 import {colors, radii, spacing} from '../../../theme';
 import {AppText} from '../../content/AppText';
 import {ClockText} from '../ClockText';
@@ -9,13 +10,6 @@ const QUIET_ZONE_FRACTION = 4 / 25;
 
 /** Beside a code of this height, which a tablet has, the text is larger too. */
 const LARGE_CODE_HEIGHT = 140;
-
-export interface PairingAddress {
-  url: string;
-  code: string;
-  /** `host:port`. */
-  address: string;
-}
 
 export function PairingQrCode({url, size}: {url: string; size: number}) {
   return (
@@ -32,7 +26,7 @@ export function PairingQrCode({url, size}: {url: string; size: number}) {
 }
 
 interface PairingDetailsProps {
-  pairing: PairingAddress;
+  pairing: Extract<Pairing, {status: 'ready'}>;
   title: string;
   hint: string;
   codeBox: {width: number; height: number};

@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Pairing} from '../../../core';
 import {PHASE_COLORS, radii, sizes, spacing} from '../../../theme';
 import type {TimerView} from '../../../timer';
 import {EmptyState} from '../../content/EmptyState';
@@ -11,15 +12,14 @@ import {GradientBackground} from '../../layout/GradientBackground';
 import {ClockText} from '../ClockText';
 import {CountdownClock} from '../CountdownClock';
 import {EmergencyButton} from '../EmergencyButton';
-import {
-  PairingDetails,
-  PairingQrCode,
-  type PairingAddress,
-} from './PairingDetails';
+import {PairingDetails, PairingQrCode} from './PairingDetails';
+
+/** The title, the address, their hints and the gaps between them. */
+const PORTRAIT_TEXT_HEIGHT = 180;
 
 const PROBLEMS = {
   starting: {title: 'Getting ready to pair', isBusy: true},
-  no_network: {
+  'no network': {
     title: 'Join the same Wi-Fi or a hotspot',
     message:
       'The code appears once this device is on a network. No internet is needed.',
@@ -34,10 +34,8 @@ const PROBLEMS = {
   },
 } as const;
 
-export type PairingState = PairingAddress | keyof typeof PROBLEMS;
-
 interface PairingPanelProps {
-  pairing: PairingState;
+  pairing: Pairing;
   title: string;
   hint: string;
   view: TimerView;
@@ -92,10 +90,11 @@ export function PairingPanel({
   const width = windowSize.width - padding.paddingLeft - padding.paddingRight;
   const height = windowSize.height - padding.paddingTop - padding.paddingBottom;
   const isLandscape = width > height;
-  const isReady = typeof pairing !== 'string';
+  const isReady = pairing.status === 'ready';
   const hasQrColumn = isLandscape && isReady;
   const columnWidth = hasQrColumn ? width * 0.55 : Math.min(width, 560);
-  const bodyHeight = height - sizes.touchTarget - sizes.control - 180;
+  const bodyHeight =
+    height - sizes.touchTarget - sizes.control - PORTRAIT_TEXT_HEIGHT;
 
   return (
     <View style={[styles.panel, padding]}>
@@ -141,8 +140,8 @@ export function PairingPanel({
         ) : (
           <ScrollView contentContainerStyle={styles.problem}>
             <Card>
-              <EmptyState {...PROBLEMS[pairing]}>
-                {pairing === 'failed' && (
+              <EmptyState {...PROBLEMS[pairing.status]}>
+                {pairing.status === 'failed' && (
                   <Button label="Try again" onPress={onRetry} />
                 )}
               </EmptyState>

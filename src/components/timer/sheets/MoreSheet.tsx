@@ -18,6 +18,7 @@ import {
   SkipForwardIcon,
   SwordsIcon,
   TargetIcon,
+  TimerIcon,
   WrenchIcon,
   type IconComponent,
 } from '../../icons';
@@ -125,8 +126,9 @@ function getOptions(
 /** `children` are the screen's own rows, which follow the timer's. */
 export function MoreSheet({
   panel,
+  onChangeFormat,
   children,
-}: PanelProps & {children: ReactNode}) {
+}: PanelProps & {onChangeFormat(): void; children: ReactNode}) {
   const commands = getOccasionalCommands(panel.session);
   return (
     <TimerSheet panel={panel} title="More">
@@ -143,6 +145,12 @@ export function MoreSheet({
           ({isOffered, ...row}) =>
             isOffered && <ListRow key={row.title} {...row} />,
         )}
+        <ListRow
+          icon={TimerIcon}
+          title="Change format"
+          subtitle={panel.session.format.name}
+          onPress={onChangeFormat}
+        />
         {children}
       </View>
     </TimerSheet>

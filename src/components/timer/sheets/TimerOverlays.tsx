@@ -10,14 +10,38 @@ import type {PanelProps} from './TimerSheet';
 interface TimerOverlaysProps extends PanelProps {
   /** The screen's own rows of the More sheet. */
   moreRows: ReactNode;
+  /** Opens the Format Picker. */
+  onChangeFormat(): void;
 }
 
 /** The open overlay, if it is one that the Display and the Controller share. */
-export function TimerOverlays({panel, moreRows}: TimerOverlaysProps) {
+export function TimerOverlays({
+  panel,
+  moreRows,
+  onChangeFormat,
+}: TimerOverlaysProps) {
   const {session, overlay, sendCommand} = panel;
+
+  function changeFormat() {
+    panel.closeOverlay();
+    onChangeFormat();
+  }
+
+  function requestFormatChange() {
+    if (session.hasStarted && session.state !== 'finished') {
+      panel.openOverlay('changeFormat');
+    } else {
+      changeFormat();
+    }
+  }
+
   switch (overlay?.name) {
     case 'more':
-      return <MoreSheet panel={panel}>{moreRows}</MoreSheet>;
+      return (
+        <MoreSheet panel={panel} onChangeFormat={requestFormatChange}>
+          {moreRows}
+        </MoreSheet>
+      );
     case 'skip':
       return <SkipSheet panel={panel} />;
     case 'finishEnd':
@@ -38,6 +62,16 @@ export function TimerOverlays({panel, moreRows}: TimerOverlaysProps) {
           message={`The remaining ${getEndNoun(session.format)}s will not be shot. A shoot-off can still follow.`}
           confirmLabel="Finish"
           onConfirm={() => sendCommand({type: 'finish'})}
+        />
+      );
+    case 'changeFormat':
+      return (
+        <TimerDialog
+          panel={panel}
+          title="Change the format?"
+          message={`Choosing a format ends this ${getSessionNoun(session.format)} and sets up a new one.`}
+          confirmLabel="Choose a format"
+          onConfirm={changeFormat}
         />
       );
     case 'clearEmergency': {
