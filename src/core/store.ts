@@ -47,13 +47,18 @@ export function observeStore<Value>(
   listener: (value: Value, previous: Value | undefined) => void,
 ): Unsubscribe {
   let current = select(store.getState());
+  // Redux still calls a listener that was removed during the same dispatch.
+  let isSubscribed = true;
   const unsubscribe = store.subscribe(() => {
     const previous = current;
     current = select(store.getState());
-    if (!isEqual(current, previous)) {
+    if (isSubscribed && !isEqual(current, previous)) {
       listener(current, previous);
     }
   });
   listener(current, undefined);
-  return unsubscribe;
+  return () => {
+    isSubscribed = false;
+    unsubscribe();
+  };
 }

@@ -22,14 +22,9 @@ function selectIsComplete({timer}: RootState): boolean {
   );
 }
 
-function selectIsControllerLost(state: RootState): boolean {
-  const {role, clients} = state.timer;
-  return (
-    role === 'display' &&
-    !selectIsUrgent(state) &&
-    clients.some(
-      client => client.role === 'controller' && client.status === 'lost',
-    )
+function selectHasController({timer}: RootState): boolean {
+  return timer.clients.some(
+    client => client.role === 'controller' && client.status !== 'lost',
   );
 }
 
@@ -55,11 +50,21 @@ export function startPairingVisibilityEffect({
       }
     });
 
+  let hadController = false;
+
+  /** True once the controller is lost, removed or has left, and no clock runs. */
+  function selectIsControllerMissing(state: RootState): boolean {
+    const hasController = selectHasController(state);
+    hadController =
+      state.timer.role === 'display' && (hadController || hasController);
+    return hadController && !hasController && !selectIsUrgent(state);
+  }
+
   return combineSubscriptions(
     addRule(selectIsUrgent, false),
     addRule(({timer}) => timer.session?.isEmergency === true, false),
     addRule(selectIsComplete, false),
-    addRule(selectIsControllerLost, true),
+    addRule(selectIsControllerMissing, true),
     addRule(selectIsArenaUnfilled, true),
   );
 }

@@ -1,4 +1,12 @@
-import {getControls, getCountdownMs, PHASE_COLORS} from '../../timer';
+import {
+  getControls,
+  getCountdownMs,
+  getCountdownSec,
+  getPositionName,
+  isEndOver,
+  PHASE_COLORS,
+} from '../../timer';
+import type {Session, TimerView} from '../../timer';
 import {selectIsSessionLive, selectTimerView} from '../selectors';
 import type {RootState} from '../store';
 import type {WatchState} from './messages';
@@ -23,6 +31,20 @@ const NO_SESSION_VIEW: WatchView = {
   isStopEnabled: false,
   seq: 0,
 };
+
+/** The watch has one line for what a display shows around its clock. */
+function getProgressLabel(session: Session, view: TimerView): string {
+  const positionName = getPositionName(session);
+  const waitingSide = view.sides?.find(side => !side.isActive);
+  if (waitingSide && session.format.isAlternating) {
+    const seconds = getCountdownSec(waitingSide.countdown, 0);
+    return `${positionName} · ${waitingSide.side} has ${seconds} s`;
+  }
+  const isMakeUp = session.isAwaitingMakeUp || session.makeUpArrowCount > 0;
+  return isMakeUp && !isEndOver(session)
+    ? `${positionName} · make-up`
+    : view.progressLabel;
+}
 
 /** `nowMs` is on the session clock. */
 export function getWatchView(state: RootState, nowMs: number): WatchView {
@@ -50,10 +72,7 @@ export function getWatchView(state: RootState, nowMs: number): WatchView {
     phaseKey: `${view.phaseLabel}:${view.color}:${session.phaseStartedAt}`,
     phaseLabel: view.phaseLabel,
     detailLabel: view.detailLabel,
-    progressLabel:
-      session.isAwaitingMakeUp || session.makeUpArrowCount > 0
-        ? `Make-up · ${view.progressLabel}`
-        : view.progressLabel,
+    progressLabel: getProgressLabel(session, view),
     backgroundColor: PHASE_COLORS[view.color].background,
     textColor: PHASE_COLORS[view.color].text,
     clockStyle: countdown?.style ?? 'none',
