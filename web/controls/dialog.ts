@@ -1,0 +1,63 @@
+import {isRunning, type Command, type Session} from '../../src/timer';
+import {getElement, replaceChildren} from '../dom';
+import type {Menu} from './menus';
+
+/** The phases of one running end are one subject; any command ends it. */
+function getSubjectKey(session: Session): string {
+  return [session.id, session.seq, isRunning(session)].join();
+}
+
+/** It covers only the timer, so that Emergency stop stays within reach. */
+export function createDialog(sendCommand: (command: Command) => void) {
+  const dialog = getElement('dialog');
+  const cancelButton = getElement('dialog-cancel');
+  let subjectKey = '';
+
+  function close(): void {
+    if (!dialog.hidden) {
+      (document.activeElement as HTMLElement).blur();
+      dialog.hidden = true;
+    }
+  }
+
+  function createChoiceButton([label, action]: Menu['choices'][number]) {
+    const button = document.createElement('button');
+    button.textContent = label;
+    button.onclick = () => {
+      if ('choices' in action) {
+        open(action);
+      } else {
+        close();
+        sendCommand(action);
+      }
+    };
+    return button;
+  }
+
+  function open({title, message, choices}: Menu): void {
+    const container = getElement('dialog-choices');
+    getElement('dialog-title').textContent = title;
+    getElement('dialog-message').textContent = message;
+    container.className = message ? 'is-grid' : 'is-list';
+    replaceChildren(container, choices.map(createChoiceButton));
+    dialog.hidden = false;
+    // A second press of Enter must not confirm.
+    cancelButton.focus();
+  }
+
+  cancelButton.onclick = close;
+  return {
+    open,
+    close,
+    isOpen: () => !dialog.hidden,
+    /** Closes the dialog if its choices were made for another subject. */
+    setSubject(session: Session): void {
+      if (subjectKey !== getSubjectKey(session)) {
+        subjectKey = getSubjectKey(session);
+        close();
+      }
+    },
+  };
+}
+
+export type Dialog = ReturnType<typeof createDialog>;

@@ -1,0 +1,3 @@
+declare module 'pako' {
+  export function inflate(bytes: Uint8Array, options: {to: 'string'}): string;
+}
