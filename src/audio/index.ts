@@ -1,1 +1,2 @@
+export {createCuePlayer, type CuePlayer, type SoundMode} from './cuePlayer';
 export {VOICE_LANGUAGES} from './languages';

@@ -10,3 +10,11 @@ export const VOICE_LANGUAGES = [
 ] as const;
 
 export type VoiceLanguageTag = (typeof VOICE_LANGUAGES)[number]['tag'];
+
+/** Matches on the primary subtag, so "de-AT" is German. Defaults to English. */
+export function resolveVoiceLanguage(language: string): VoiceLanguageTag {
+  const prefix = `${language.toLowerCase().split('-')[0]}-`;
+  return (
+    VOICE_LANGUAGES.find(({tag}) => tag.startsWith(prefix))?.tag ?? 'en-GB'
+  );
+}
