@@ -68,8 +68,11 @@ export function parseTypedAddress(
   lanAddresses: readonly LanAddress[],
 ): ParsedAddress {
   const cleanText = normalizeTypedText(text)
-    .replace(/\s/g, '')
     .replace(/[,。]/g, '.')
+    // A space between two digits stays: "1.2 3" must not become "1.23".
+    .split(/([.:/])/)
+    .map(part => part.trim())
+    .join('')
     .replace(/^https?:\/\//i, '')
     .replace(/[/#].*$/, '');
   if (cleanText === '') {
@@ -82,9 +85,16 @@ export function parseTypedAddress(
     return {error: 'An address is four numbers up to 255, like 192.168.1.23'};
   }
   if (!/^\d+$/.test(portText) || !isValidPort(Number(portText))) {
-    return {error: `The port after the colon is a number up to ${MAX_PORT}`};
+    return {
+      error: `The port after the colon is a number from 1 to ${MAX_PORT}`,
+    };
   }
   return selectLocalHosts([host], lanAddresses).length > 0
     ? {host, port: Number(portText)}
     : {error: NOT_LOCAL_MESSAGE};
+}
+
+/** `host:port`, with the first of `hosts`. */
+export function formatAddress(target: {hosts: string[]; port: number}): string {
+  return `${target.hosts[0]}:${target.port}`;
 }

@@ -34,7 +34,9 @@ export function formatPairingUrl({hosts, port, code}: PairingTarget): string {
 
 /** Null if `text` is not a Linelight pairing URL. */
 export function parsePairingUrl(text: string): PairingTarget | null {
-  const match = /^http:\/\/([\d.]+):(\d+)\/#(\d{4})((?:,[\d.]+)*)$/.exec(text);
+  const match = /^http:\/\/([\d.]+):(\d+)\/#(\d{4})((?:,[\d.]+)*)$/.exec(
+    text.trim(),
+  );
   const [, host = '', portText, code = '', otherHosts = ''] = match ?? [];
   const port = Number(portText);
   if (!parseIpv4(host) || !isValidPort(port)) {

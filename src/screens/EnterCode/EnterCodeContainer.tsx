@@ -1,10 +1,11 @@
-import {Screen} from '../../components';
+import {PairingScreen} from '../Pair/PairingScreen';
 import type {ScreenProps} from '../routes';
+import {ManualEntry} from './ManualEntry';
 
-export function EnterCodeContainer({navigation}: ScreenProps<'EnterCode'>) {
+export function EnterCodeContainer({route}: ScreenProps<'EnterCode'>) {
   return (
-    <Screen title="Enter code" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <PairingScreen title="Enter code">
+      <ManualEntry {...route.params} />
+    </PairingScreen>
   );
 }
