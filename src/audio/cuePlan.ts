@@ -27,7 +27,7 @@ export interface PlannedPhrase extends PlannedEvent {
 }
 
 /** Both lists are in order of time. */
-export interface CuePlan {
+interface CuePlan {
   signals: PlannedSignal[];
   phrases: PlannedPhrase[];
 }
