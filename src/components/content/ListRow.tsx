@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, pressedStyle, sizes, spacing, type Tone} from '../../theme';
 import {ChevronRightIcon, type IconComponent} from '../icons';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
+
+/** In a narrower window, or with larger text, words beside the tile would break. */
+const MIN_WIDTH_FOR_ROW = 220;
 
 interface ListRowProps {
   /** Also the accessible name of a pressable row. */
@@ -30,6 +33,9 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps) {
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width < MIN_WIDTH_FOR_ROW * fontScale;
+  const styles = isStacked ? stackedStyles : rowStyles;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
@@ -49,17 +55,19 @@ export function ListRow({
           onPress={onPress}
           style={({pressed}) => [styles.content, pressed && pressedStyle]}>
           {content}
-          {!trailing && <ChevronRightIcon size={20} color={colors.iconMuted} />}
+          {!trailing && !isStacked && (
+            <ChevronRightIcon size={20} color={colors.iconMuted} />
+          )}
         </Pressable>
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const rowStyles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   content: {
     flex: 1,
@@ -70,4 +78,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1},
+  trailing: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+});
+
+const stackedStyles = StyleSheet.create({
+  row: {alignItems: 'stretch'},
+  content: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  text: {alignSelf: 'stretch'},
+  trailing: {flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md},
 });

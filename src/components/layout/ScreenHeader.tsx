@@ -49,8 +49,8 @@ export function ScreenHeader({
           variant="title"
           color={colors.textOnDark}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
+          maxFontSizeMultiplier={1.3}
+          style={[styles.title, leading ? styles.brandTitle : null]}>
           {title}
         </AppText>
         {action}
@@ -76,4 +76,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   title: {flex: 1},
+  brandTitle: {fontSize: 26, lineHeight: 36},
 });

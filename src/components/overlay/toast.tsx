@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -55,14 +55,18 @@ function ToastCard({tone, title, message}: ToastMessage) {
   const Icon = TONE_ICONS[tone];
   const {edge, text} = toneColors[tone];
   return (
-    <View role="alert" style={styles.toast}>
+    <Pressable
+      role="alert"
+      accessibilityHint="Dismisses the message"
+      onPress={() => Toast.hide()}
+      style={styles.toast}>
       <View style={[styles.edge, {backgroundColor: edge}]} />
       <Icon size={sizes.icon} color={text} />
       <View style={styles.text}>
         <AppText variant="subheading">{title}</AppText>
         {message ? <AppText variant="caption">{message}</AppText> : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

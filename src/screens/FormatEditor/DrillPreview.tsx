@@ -9,7 +9,7 @@ import {
   type Format,
 } from '../../timer';
 import {canLabelBars, describeHolds, sampleHolds} from './drillChart';
-import {CHART_HEIGHT, styles} from './styles';
+import {styles} from './styles';
 
 const MAX_WIDE_BAR_COUNT = 5;
 
@@ -39,7 +39,8 @@ function HoldChart({holds}: {holds: readonly number[]}) {
               styles.bar,
               holdSec === peakSec && holds[0] !== peakSec && styles.peakBar,
               {
-                height: Math.max(minHeight, (CHART_HEIGHT * holdSec) / peakSec),
+                height: `${(100 * holdSec) / peakSec}%`,
+                minHeight,
                 borderRadius: radius,
               },
             ]}>
@@ -56,7 +57,7 @@ function HoldChart({holds}: {holds: readonly number[]}) {
         ))}
       </View>
       {!isLabelled && (
-        <AppText variant="caption" isCentered>
+        <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
           {description}
         </AppText>
       )}
@@ -79,15 +80,15 @@ export function DrillPreview({format}: {format: Format | null}) {
           </AppText>
         )}
       </View>
-      {holds ? (
-        <HoldChart holds={holds} />
-      ) : (
-        <View style={styles.chartPlaceholder}>
+      <View style={styles.previewBody}>
+        {holds ? (
+          <HoldChart holds={holds} />
+        ) : (
           <AppText variant="caption" isCentered>
             Check the numbers below to see the steps.
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
     </Card>
   );
 }

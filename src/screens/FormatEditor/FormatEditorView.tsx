@@ -1,11 +1,25 @@
-import {View} from 'react-native';
-import {Button, CopyIcon, Notice, Screen, TrashIcon} from '../../components';
+import {useWindowDimensions} from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Columns,
+  CopyIcon,
+  Notice,
+  Screen,
+  TrashIcon,
+  useColumnLayout,
+} from '../../components';
 import {isDrill} from '../../timer';
 import {getPreviewFormat} from './draft';
 import {DrillPreview} from './DrillPreview';
-import {FormatFields, type FormatFieldsProps} from './FormatFields';
+import {
+  NameAndTypeCard,
+  TimingCard,
+  type FormatFieldsProps,
+} from './FormatFields';
 import {getTypeLabel} from './labels';
-import {styles} from './styles';
+
+const MIN_HEIGHT_FOR_PREVIEW_FIRST = 740;
 
 interface FormatEditorViewProps extends FormatFieldsProps {
   /** True if the form holds a format that has been saved before. */
@@ -18,47 +32,64 @@ interface FormatEditorViewProps extends FormatFieldsProps {
 }
 
 export function FormatEditorView({
-  form,
-  getInputRef,
   isStored,
   storageError,
   onBack,
   onSave,
   onDuplicate,
   onDelete,
+  ...fieldProps
 }: FormatEditorViewProps) {
-  const {values} = form;
+  const {values, isSubmitting} = fieldProps.form;
+  const {height} = useWindowDimensions();
+  const {isWide, maxWidth} = useColumnLayout();
+  // On a small phone the preview is next to the numbers, so that both are in view.
+  const isPreviewLast = !isWide && height < MIN_HEIGHT_FOR_PREVIEW_FIRST;
+  const preview = isDrill(values) && (
+    <DrillPreview format={getPreviewFormat(values)} />
+  );
   const formatTitle = isStored ? 'Edit format' : 'New format';
   return (
     <Screen
       title={isDrill(values) ? getTypeLabel(values.kind) : formatTitle}
       onBack={onBack}
+      maxWidth={maxWidth}
       footer={
         <>
           {storageError && <Notice tone="error" message={storageError} />}
-          <Button label="Save" isBusy={form.isSubmitting} onPress={onSave} />
+          <Button label="Save" isBusy={isSubmitting} onPress={onSave} />
         </>
       }>
-      {isDrill(values) && <DrillPreview format={getPreviewFormat(values)} />}
-      <FormatFields form={form} getInputRef={getInputRef} />
-      {isStored && (
-        <View style={styles.actions}>
-          <Button
-            label="Duplicate"
-            icon={CopyIcon}
-            variant="outline"
-            onPress={onDuplicate}
-            style={styles.action}
-          />
-          <Button
-            label="Delete"
-            icon={TrashIcon}
-            variant="outline"
-            onPress={onDelete}
-            style={styles.action}
-          />
-        </View>
-      )}
+      <Columns
+        first={
+          <>
+            {!isPreviewLast && preview}
+            <NameAndTypeCard {...fieldProps} />
+            {isPreviewLast && preview}
+          </>
+        }
+        second={
+          <>
+            <TimingCard {...fieldProps} />
+            {isStored && (
+              <ButtonRow>
+                <Button
+                  label="Duplicate"
+                  icon={CopyIcon}
+                  variant="outline"
+                  onPress={onDuplicate}
+                />
+                <Button
+                  label="Delete"
+                  icon={TrashIcon}
+                  variant="outline"
+                  onPress={onDelete}
+                />
+              </ButtonRow>
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 }

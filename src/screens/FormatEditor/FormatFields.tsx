@@ -25,62 +25,73 @@ export interface FormatFieldsProps {
   getInputRef(field: TypedField): Ref<TextInput>;
 }
 
-export function FormatFields({form, getInputRef}: FormatFieldsProps) {
-  const {values, errors, touched} = form;
-  const fields = FIELDS_BY_KIND[values.kind];
-
-  const getInputProps = (field: TypedField) => ({
+function getInputProps(
+  {form, getInputRef}: FormatFieldsProps,
+  field: TypedField,
+) {
+  return {
     ref: getInputRef(field),
-    value: values[field],
-    error: touched[field] ? errors[field] : undefined,
+    value: form.values[field],
+    error: form.touched[field] ? form.errors[field] : undefined,
     onChangeText: (text: string) => form.setFieldValue(field, text),
     onBlur: () => form.setFieldTouched(field),
-  });
+  };
+}
 
+export function NameAndTypeCard(props: FormatFieldsProps) {
+  const {form} = props;
+  const {values} = form;
   return (
-    <>
-      <Card>
-        <TextField
-          label="Name"
-          placeholder="For example, Club night"
-          {...getInputProps('name')}
+    <Card>
+      <TextField
+        label="Name"
+        placeholder="For example, Club night"
+        {...getInputProps(props, 'name')}
+      />
+      <TypeField
+        kind={values.kind}
+        onChange={kind => form.setValues(changeDraftKind(values, kind))}
+      />
+    </Card>
+  );
+}
+
+/** Only the fields that the chosen type uses. */
+export function TimingCard(props: FormatFieldsProps) {
+  const {form} = props;
+  const {values} = form;
+  const fields = FIELDS_BY_KIND[values.kind];
+  return (
+    <Card isList>
+      {fields.includes('isAlternating') && (
+        <SwitchRow
+          label="Alternating"
+          description="Two teams take turns, each on its own clock"
+          isOn={values.isAlternating}
+          onChange={isAlternating =>
+            form.setValues({...values, isAlternating, rotation: 'none'})
+          }
         />
-        <TypeField
-          kind={values.kind}
-          onChange={kind => form.setValues(changeDraftKind(values, kind))}
+      )}
+      {getNumberFields(values).map(field => (
+        <NumberField
+          key={field}
+          {...FIELD_RANGES[field]}
+          {...getFieldPresentation(field, values)}
+          {...getInputProps(props, field)}
         />
-      </Card>
-      <Card isList>
-        {fields.includes('isAlternating') && (
-          <SwitchRow
-            label="Alternating"
-            description="Two teams take turns, each on its own clock"
-            isOn={values.isAlternating}
-            onChange={isAlternating =>
-              form.setValues({...values, isAlternating, rotation: 'none'})
-            }
+      ))}
+      {fields.includes('rotation') && !values.isAlternating && (
+        <View style={styles.rotation}>
+          <AppText variant="label">Detail rotation</AppText>
+          <SegmentedControl
+            label="Detail rotation"
+            options={ROTATION_OPTIONS}
+            value={values.rotation}
+            onChange={rotation => form.setFieldValue('rotation', rotation)}
           />
-        )}
-        {getNumberFields(values).map(field => (
-          <NumberField
-            key={field}
-            {...FIELD_RANGES[field]}
-            {...getFieldPresentation(field, values)}
-            {...getInputProps(field)}
-          />
-        ))}
-        {fields.includes('rotation') && !values.isAlternating && (
-          <View style={styles.rotation}>
-            <AppText variant="label">Detail rotation</AppText>
-            <SegmentedControl
-              label="Detail rotation"
-              options={ROTATION_OPTIONS}
-              value={values.rotation}
-              onChange={rotation => form.setFieldValue('rotation', rotation)}
-            />
-          </View>
-        )}
-      </Card>
-    </>
+        </View>
+      )}
+    </Card>
   );
 }

@@ -1,8 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, sizes, spacing} from '../../theme';
 
-export const CHART_HEIGHT = 144;
-
 export const styles = StyleSheet.create({
   previewHeader: {
     flexDirection: 'row',
@@ -11,13 +9,14 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  // A fixed height, so that the steppers below do not move under the finger.
+  previewBody: {height: 144, justifyContent: 'center', gap: spacing.sm},
   chart: {
-    height: CHART_HEIGHT,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  chartPlaceholder: {minHeight: CHART_HEIGHT, justifyContent: 'center'},
   bar: {
     flex: 1,
     maxWidth: 96,
@@ -40,6 +39,4 @@ export const styles = StyleSheet.create({
   },
   typeLabel: {flex: 1},
   rotation: {paddingVertical: spacing.md, gap: spacing.sm},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  action: {flexGrow: 1},
 });

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {
   AppText,
   Button,
+  ButtonRow,
   Card,
   CopyIcon,
   ListScreen,
@@ -14,7 +15,6 @@ import {
 import {BUILT_IN_FORMATS, getNameKey, isDrill, isHeadToHead} from '../../timer';
 import type {Format} from '../../timer';
 import {FormatRow} from './FormatRow';
-import {styles} from './styles';
 
 const MIN_COUNT_FOR_SEARCH = 10;
 
@@ -91,28 +91,27 @@ export function FormatPickerView({
             No custom formats yet
           </AppText>
         )}
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label="Add custom"
             icon={PlusIcon}
             variant="outline"
             onPress={() => openEditor(onAdd)}
-            style={styles.action}
           />
           <Button
             label="Duplicate"
             icon={CopyIcon}
             variant="outline"
             onPress={() => setIsDuplicating(true)}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
         {isSearchable && (
           <TextField
             label="Search my formats"
             value={searchText}
             onChangeText={setSearchText}
             returnKeyType="search"
+            placeholder="Name"
             hint={
               matchingFormats.length === 0
                 ? 'No format has this name. Try fewer letters.'

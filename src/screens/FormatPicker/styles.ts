@@ -12,6 +12,4 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.primaryTint,
   },
   timeUnit: {marginTop: -spacing.xs},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  action: {flexGrow: 1},
 });

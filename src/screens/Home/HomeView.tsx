@@ -3,6 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {
   AppText,
   Card,
+  Columns,
   IconButton,
   ListRow,
   Logo,
@@ -12,11 +13,11 @@ import {
   SettingsIcon,
   ShieldCheckIcon,
   TimerIcon,
+  useColumnLayout,
 } from '../../components';
-import {colors, sizes} from '../../theme';
+import {colors} from '../../theme';
 import {styles} from './styles';
 
-const MIN_WIDTH_FOR_COLUMNS = 720;
 const MIN_HEIGHT_FOR_HERO = 640;
 
 interface HomeViewProps {
@@ -35,13 +36,12 @@ export function HomeView({
   onRemoteControl,
   onSettings,
 }: HomeViewProps) {
-  const {width, height, fontScale} = useWindowDimensions();
-  const hasColumns = width >= MIN_WIDTH_FOR_COLUMNS * fontScale;
-  const columnStyle = hasColumns ? styles.column : styles.stack;
+  const {height} = useWindowDimensions();
+  const {isWide, maxWidth} = useColumnLayout();
   return (
     <Screen
       title="Linelight"
-      maxWidth={hasColumns ? sizes.wideContentMaxWidth : undefined}
+      maxWidth={maxWidth}
       leading={<Logo size={40} />}
       action={
         <IconButton
@@ -57,40 +57,42 @@ export function HomeView({
             variant="hero"
             color={colors.textOnDark}
             maxFontSizeMultiplier={1.2}
-            style={[styles.hero, hasColumns && styles.wideHero]}>
+            style={[styles.hero, isWide && styles.wideHero]}>
             The line is ready{'\n'}when you are.
           </AppText>
         )
       }>
-      <View style={hasColumns ? styles.columns : styles.stack}>
-        <View style={columnStyle}>{mainCard}</View>
-        <View style={columnStyle}>
-          <Card isList>
-            <ListRow
-              icon={TimerIcon}
-              title="Simple mode"
-              subtitle="This device runs the timer by itself"
-              onPress={onSimpleMode}
-            />
-          </Card>
-          <Card isList>
-            <ListRow
-              icon={MonitorIcon}
-              title="Be a display"
-              subtitle="Show the timer, driven by a remote"
-              onPress={onBeDisplay}
-            />
-          </Card>
-          <Card isList>
-            <ListRow
-              icon={RadioIcon}
-              title="Remote control"
-              subtitle="Drive up to 8 displays"
-              onPress={onRemoteControl}
-            />
-          </Card>
-        </View>
-      </View>
+      <Columns
+        first={mainCard}
+        second={
+          <>
+            <Card isList>
+              <ListRow
+                icon={TimerIcon}
+                title="Simple mode"
+                subtitle="This device runs the timer by itself"
+                onPress={onSimpleMode}
+              />
+            </Card>
+            <Card isList>
+              <ListRow
+                icon={MonitorIcon}
+                title="Be a display"
+                subtitle="Show the timer, driven by a remote"
+                onPress={onBeDisplay}
+              />
+            </Card>
+            <Card isList>
+              <ListRow
+                icon={RadioIcon}
+                title="Remote control"
+                subtitle="Drive up to 8 displays"
+                onPress={onRemoteControl}
+              />
+            </Card>
+          </>
+        }
+      />
       <View style={styles.privacy}>
         <ShieldCheckIcon size={16} color={colors.textSecondary} />
         <AppText variant="caption" style={styles.privacyText}>

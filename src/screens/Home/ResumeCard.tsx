@@ -3,13 +3,13 @@ import {View} from 'react-native';
 import {
   AppText,
   Button,
+  ButtonRow,
   Card,
   ConfirmDialog,
   Notice,
   PlayIcon,
 } from '../../components';
 import {getSessionNoun, getTimerView, type Session} from '../../timer';
-import {styles} from './styles';
 
 interface ResumeCardProps {
   session: Session;
@@ -37,20 +37,14 @@ export function ResumeCard({session, onResume, onDiscard}: ResumeCardProps) {
       ) : (
         <Notice tone="info" message="The clock waits until you press Start." />
       )}
-      <View style={styles.actions}>
-        <Button
-          label="Resume"
-          icon={PlayIcon}
-          onPress={onResume}
-          style={styles.mainAction}
-        />
+      <ButtonRow>
+        <Button label="Resume" icon={PlayIcon} onPress={onResume} />
         <Button
           label="Discard"
           variant="outline"
           onPress={() => setIsConfirming(true)}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Discard this ${noun}?`}

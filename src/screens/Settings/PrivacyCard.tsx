@@ -3,7 +3,7 @@ import {AppText, Card, IconTile, ShieldCheckIcon} from '../../components';
 import {styles} from './styles';
 
 const PARAGRAPHS = [
-  'Linelight has no account, no ads and no tracking. It never connects to the internet, and nothing is uploaded.',
+  'It has no account, no ads and no tracking. It never connects to the internet, and nothing is uploaded.',
   'Your formats and settings are stored on this device only.',
   'Devices that you link share the timer and their names directly, over your Wi-Fi or hotspot. While this device shows its pairing screen, others on that network can see its name and code.',
   'The camera is used only to read a pairing code. No picture is kept.',
@@ -15,7 +15,7 @@ export function PrivacyCard() {
       <View style={styles.titleRow}>
         <IconTile icon={ShieldCheckIcon} />
         <AppText variant="heading" style={styles.title}>
-          We collect no data
+          Linelight collects no data
         </AppText>
       </View>
       <View style={styles.paragraphs}>

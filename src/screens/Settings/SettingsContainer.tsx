@@ -45,7 +45,9 @@ export function SettingsContainer({navigation}: ScreenProps<'Settings'>) {
       watchStatus={useAppSelector(selectWatchStatus)}
       onChangeSettings={actions.updateSettings}
       onChangeDeviceName={actions.setDeviceName}
-      onTestSound={testSound}
+      onTestSound={() => {
+        void testSound();
+      }}
       onForget={({deviceId}) => actions.forgetDevice(deviceId)}
       onBack={navigation.goBack}
     />

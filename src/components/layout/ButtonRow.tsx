@@ -1,0 +1,19 @@
+import {Children, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+
+/** Buttons side by side, or stacked where their labels do not fit. */
+export function ButtonRow({children}: {children: ReactNode}) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, button => (
+        <View style={styles.cell}>{button}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  cell: {flexGrow: 1, maxWidth: '100%'},
+});
