@@ -12,7 +12,6 @@ type OverlayName =
   | 'practice'
   | 'break'
   | 'clearEmergency'
-  | 'changeFormat'
   | 'devices'
   | 'removeDisplay'
   | 'leave';

@@ -26,6 +26,15 @@ import {DisplayList, getDisplayName} from './DisplayList';
 
 type Props = ScreenProps<'Controller'>;
 
+function describeLeaving(displays: readonly DisplayInfo[]): string {
+  if (displays.length > 1) {
+    return 'The displays finish a shooting time that is running, and then wait on red.';
+  }
+  return displays[0]?.isHeadless === false
+    ? 'The display goes on by itself. Leaving does not stop its clock.'
+    : 'The timer ends on this phone, and on any computer or TV that follows it.';
+}
+
 function SoundSwitch() {
   const {updateSettings} = useActions();
   return (
@@ -106,7 +115,7 @@ function OpenController({session, navigation}: Props & {session: Session}) {
         <TimerDialog
           panel={panel}
           title="Leave the remote control?"
-          message="This phone will no longer drive the displays. Leaving does not stop a running clock."
+          message={describeLeaving(displays)}
           confirmLabel="Leave"
           onConfirm={actions.closeTimer}
         />

@@ -26,4 +26,6 @@ export function RegionView({region, color, style, children}: RegionViewProps) {
   );
 }
 
-const styles = StyleSheet.create({region: {position: 'absolute'}});
+const styles = StyleSheet.create({
+  region: {position: 'absolute', overflow: 'hidden'},
+});

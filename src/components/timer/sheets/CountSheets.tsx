@@ -25,7 +25,13 @@ export function MakeUpSheet({panel}: PanelProps) {
   const {format} = panel.session;
   const [arrowCount, setArrowCount] = useState(1);
   return (
-    <TimerSheet panel={panel} title="Make-up arrows">
+    <TimerSheet
+      panel={panel}
+      title="Make-up arrows"
+      action={{
+        label: `Give ${formatCount(arrowCount, 'arrow')}`,
+        onPress: () => panel.sendCommand({type: 'makeUp', arrowCount}),
+      }}>
       <AppText color={colors.textSecondary}>
         {`A walk-up, then ${getArrowSec(format)} s for each arrow.`}
       </AppText>
@@ -35,10 +41,6 @@ export function MakeUpSheet({panel}: PanelProps) {
         min={1}
         max={format.arrowsPerEnd}
         onChange={setArrowCount}
-      />
-      <Button
-        label={`Give ${formatCount(arrowCount, 'arrow')}`}
-        onPress={() => panel.sendCommand({type: 'makeUp', arrowCount})}
       />
       <Button
         label="No make-up: collect"
@@ -54,7 +56,16 @@ export function PracticeSheet({panel}: PanelProps) {
     getPendingPracticeCount(panel.session) || DEFAULT_PRACTICE_END_COUNT,
   );
   return (
-    <TimerSheet panel={panel} title="Practice ends">
+    <TimerSheet
+      panel={panel}
+      title="Practice ends"
+      action={{
+        label:
+          endCount === 0
+            ? 'Go to scoring'
+            : `Set ${formatCount(endCount, 'practice end')}`,
+        onPress: () => panel.sendCommand({type: 'practice', endCount}),
+      }}>
       <AppText color={colors.textSecondary}>
         They run like any other end. Scoring starts after the last one.
       </AppText>
@@ -64,14 +75,6 @@ export function PracticeSheet({panel}: PanelProps) {
         value={endCount}
         onChange={setEndCount}
       />
-      <Button
-        label={
-          endCount === 0
-            ? 'Go to scoring'
-            : `Set ${formatCount(endCount, 'practice end')}`
-        }
-        onPress={() => panel.sendCommand({type: 'practice', endCount})}
-      />
     </TimerSheet>
   );
 }
@@ -79,7 +82,13 @@ export function PracticeSheet({panel}: PanelProps) {
 export function BreakSheet({panel}: PanelProps) {
   const [minutes, setMinutes] = useState(DEFAULT_BREAK_MINUTES);
   return (
-    <TimerSheet panel={panel} title="Break">
+    <TimerSheet
+      panel={panel}
+      title="Break"
+      action={{
+        label: 'Start the break',
+        onPress: () => panel.sendCommand({type: 'startBreak', minutes}),
+      }}>
       <AppText color={colors.textSecondary}>
         When it runs out, the line waits for Start.
       </AppText>
@@ -95,10 +104,6 @@ export function BreakSheet({panel}: PanelProps) {
         unit="min"
         value={minutes}
         onChange={setMinutes}
-      />
-      <Button
-        label="Start the break"
-        onPress={() => panel.sendCommand({type: 'startBreak', minutes})}
       />
     </TimerSheet>
   );

@@ -9,7 +9,6 @@ import {
   SECONDS_RANGE,
   type Session,
 } from '../../../timer';
-import {Button} from '../../controls/Button';
 import {RadioGroup} from '../../controls/RadioGroup';
 import {Stepper} from '../../controls/Stepper';
 import {TimerSheet, type PanelProps} from './TimerSheet';
@@ -70,7 +69,10 @@ export function RestartSheet({panel}: PanelProps) {
   }
 
   return (
-    <TimerSheet panel={panel} title="Restart">
+    <TimerSheet
+      panel={panel}
+      title="Restart"
+      action={{label: 'Restart now', onPress: sendRestart}}>
       <RadioGroup
         label="Restart with"
         options={getChoices(session)}
@@ -96,7 +98,6 @@ export function RestartSheet({panel}: PanelProps) {
           onChange={setRemainingSec}
         />
       )}
-      <Button label="Restart now" onPress={sendRestart} />
     </TimerSheet>
   );
 }

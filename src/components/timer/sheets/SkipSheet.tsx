@@ -12,7 +12,6 @@ import {
 } from '../../../timer';
 import {AppText} from '../../content/AppText';
 import {ListRow} from '../../content/ListRow';
-import {Button} from '../../controls/Button';
 import {SegmentedControl} from '../../controls/SegmentedControl';
 import {Stepper} from '../../controls/Stepper';
 import {FlagIcon} from '../../icons';
@@ -42,60 +41,60 @@ function getDetailOrder(session: Session, endIndex: number): Detail[] {
     .detailOrder;
 }
 
-function JumpForm({panel: {session, sendCommand}}: PanelProps) {
+export function SkipSheet({panel}: PanelProps) {
+  const {session, sendCommand, openOverlay} = panel;
   const [endIndex, setEndIndex] = useState(selectUpcomingEnd(session).endIndex);
   const [chosenDetail, setChosenDetail] = useState<Detail>();
   const details = getDetailOrder(session, endIndex);
   const detail = chosenDetail ?? details[0];
   const noun = getEndNoun(session.format);
+  const hasFinish = isFinishOffered(session);
+  const hasJump = isJumpOffered(session);
+  const jump = {
+    label: `Go to ${noun} ${endIndex + 1}`,
+    onPress: () => sendCommand({type: 'skipToEnd', endIndex, detail}),
+  };
   return (
-    <>
-      <Stepper
-        label={noun === 'end' ? 'End' : 'Set'}
-        value={endIndex + 1}
-        min={1}
-        max={session.format.ends}
-        onChange={endNumber => {
-          setEndIndex(endNumber - 1);
-          setChosenDetail(undefined);
-        }}
-      />
-      {detail && (
-        <SegmentedControl
-          label="Detail"
-          options={details.map(value => ({value, label: value}))}
-          value={detail}
-          onChange={setChosenDetail}
-        />
-      )}
-      <Button
-        label={`Go to ${noun} ${endIndex + 1}`}
-        onPress={() => sendCommand({type: 'skipToEnd', endIndex, detail})}
-      />
-      <AppText variant="caption" isCentered>
-        {isRunning(session)
-          ? 'The clock stops, and the line waits for Start.'
-          : 'The line waits for Start.'}
-      </AppText>
-    </>
-  );
-}
-
-export function SkipSheet({panel}: PanelProps) {
-  const hasFinish = isFinishOffered(panel.session);
-  const hasJump = isJumpOffered(panel.session);
-  return (
-    <TimerSheet panel={panel} title="Skip to end">
+    <TimerSheet
+      panel={panel}
+      title="Skip to end"
+      action={hasJump ? jump : undefined}>
       {hasFinish && (
         <ListRow
           icon={FlagIcon}
-          title={`Finish this ${getFinishedNoun(panel.session)}`}
+          title={`Finish this ${getFinishedNoun(session)}`}
           subtitle="Sounds three signals"
-          onPress={() => panel.openOverlay('finishEnd')}
+          onPress={() => openOverlay('finishEnd')}
         />
       )}
       {hasFinish && hasJump && <Divider />}
-      {hasJump && <JumpForm panel={panel} />}
+      {hasJump && (
+        <>
+          <Stepper
+            label={noun === 'end' ? 'End' : 'Set'}
+            value={endIndex + 1}
+            min={1}
+            max={session.format.ends}
+            onChange={endNumber => {
+              setEndIndex(endNumber - 1);
+              setChosenDetail(undefined);
+            }}
+          />
+          {detail && (
+            <SegmentedControl
+              label="Detail"
+              options={details.map(value => ({value, label: value}))}
+              value={detail}
+              onChange={setChosenDetail}
+            />
+          )}
+          <AppText variant="caption" isCentered>
+            {isRunning(session)
+              ? 'The clock stops, and the line waits there for Start.'
+              : 'The line waits there for Start.'}
+          </AppText>
+        </>
+      )}
     </TimerSheet>
   );
 }

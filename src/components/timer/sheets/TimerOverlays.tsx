@@ -10,7 +10,7 @@ import type {PanelProps} from './TimerSheet';
 interface TimerOverlaysProps extends PanelProps {
   /** The screen's own rows of the More sheet. */
   moreRows: ReactNode;
-  /** Opens the Format Picker. */
+  /** Opens the Format Picker, which asks before it replaces a started session. */
   onChangeFormat(): void;
 }
 
@@ -27,18 +27,10 @@ export function TimerOverlays({
     onChangeFormat();
   }
 
-  function requestFormatChange() {
-    if (session.hasStarted && session.state !== 'finished') {
-      panel.openOverlay('changeFormat');
-    } else {
-      changeFormat();
-    }
-  }
-
   switch (overlay?.name) {
     case 'more':
       return (
-        <MoreSheet panel={panel} onChangeFormat={requestFormatChange}>
+        <MoreSheet panel={panel} onChangeFormat={changeFormat}>
           {moreRows}
         </MoreSheet>
       );
@@ -62,16 +54,6 @@ export function TimerOverlays({
           message={`The remaining ${getEndNoun(session.format)}s will not be shot. A shoot-off can still follow.`}
           confirmLabel="Finish"
           onConfirm={() => sendCommand({type: 'finish'})}
-        />
-      );
-    case 'changeFormat':
-      return (
-        <TimerDialog
-          panel={panel}
-          title="Change the format?"
-          message={`Choosing a format ends this ${getSessionNoun(session.format)} and sets up a new one.`}
-          confirmLabel="Choose a format"
-          onConfirm={changeFormat}
         />
       );
     case 'clearEmergency': {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../../theme';
+import {Button} from '../../controls/Button';
 import {Sheet} from '../../overlay/Sheet';
 import {DoubleTapShield} from '../DoubleTapShield';
 import {EmergencyButton} from '../EmergencyButton';
@@ -10,23 +11,33 @@ export interface PanelProps {
   panel: TimerPanel;
 }
 
+interface TimerSheetProps extends PanelProps {
+  title: string;
+  /** Never scrolls away, so that Emergency stop is not mistaken for it. */
+  action?: {label: string; onPress(): void};
+  children: ReactNode;
+}
+
 /** A sheet covers the screen's Emergency stop, so it has one of its own. */
-export function TimerSheet({
-  panel,
-  title,
-  children,
-}: PanelProps & {title: string; children: ReactNode}) {
+export function TimerSheet({panel, title, action, children}: TimerSheetProps) {
+  const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
+  const footer = (
+    <View style={[styles.footer, isLandscape && styles.row]}>
+      {action && (
+        <View style={isLandscape && styles.fill}>
+          <Button {...action} />
+          <DoubleTapShield />
+        </View>
+      )}
+      <EmergencyButton
+        onPress={panel.raiseEmergency}
+        style={isLandscape && styles.fill}
+      />
+    </View>
+  );
   return (
-    <Sheet
-      isVisible
-      title={title}
-      onClose={panel.closeOverlay}
-      footer={
-        <EmergencyButton
-          onPress={panel.raiseEmergency}
-          style={styles.emergency}
-        />
-      }>
+    <Sheet isVisible title={title} onClose={panel.closeOverlay} footer={footer}>
       <View style={styles.content}>
         {children}
         <DoubleTapShield />
@@ -37,5 +48,7 @@ export function TimerSheet({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm},
-  emergency: {marginTop: spacing.sm},
+  footer: {gap: spacing.lg},
+  row: {flexDirection: 'row', alignItems: 'flex-end'},
+  fill: {flex: 1},
 });
