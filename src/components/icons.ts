@@ -2,7 +2,6 @@
 export type {LucideIcon as IconComponent} from 'lucide-react-native';
 export {default as ArrowBigLeftIcon} from 'lucide-react-native/icons/arrow-big-left';
 export {default as ArrowBigRightIcon} from 'lucide-react-native/icons/arrow-big-right';
-export {default as ArrowLeftRightIcon} from 'lucide-react-native/icons/arrow-left-right';
 export {default as CameraOffIcon} from 'lucide-react-native/icons/camera-off';
 export {default as CheckIcon} from 'lucide-react-native/icons/check';
 export {default as ChevronDownIcon} from 'lucide-react-native/icons/chevron-down';
