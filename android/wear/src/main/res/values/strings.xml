@@ -2,7 +2,7 @@
     <string name="pause">Pause</string>
     <string name="stop">Stop</string>
     <string name="emergency_stop">Emergency stop</string>
-    <string name="not_sent">Not sent. Use the phone.</string>
+    <string name="no_answer">No answer. Use the phone.</string>
     <string name="connecting_title">Connecting…</string>
     <string name="connecting_hint">Looking for your phone.</string>
     <string name="unreachable_title">Phone unreachable</string>
