@@ -18,9 +18,9 @@ test('unencrypted connections are allowed on the local network only', () => {
   });
 });
 
-// App Store Connect requires the microphone entry, because
-// react-native-audio-api links recording APIs.
-test('only the camera, local network and microphone have usage descriptions', () => {
+// App Store Connect requires an entry for each API that a library links:
+// recording in react-native-audio-api, and location in react-native-device-info.
+test('only the used and the linked APIs have usage descriptions', () => {
   const descriptions = Object.entries(info).filter(([key]) =>
     key.endsWith('UsageDescription'),
   );
@@ -28,6 +28,7 @@ test('only the camera, local network and microphone have usage descriptions', ()
   expect(Object.fromEntries(descriptions)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('QR code'),
     NSLocalNetworkUsageDescription: expect.stringContaining('Wi-Fi'),
+    NSLocationWhenInUseUsageDescription: expect.stringContaining('never uses'),
     NSMicrophoneUsageDescription: expect.stringContaining('never uses'),
   });
 });
