@@ -1,11 +1,7 @@
 import {readFileSync, readdirSync} from 'node:fs';
 import path from 'node:path';
-import kotlin from '@ast-grep/lang-kotlin';
-import {parse, registerDynamicLanguage, type SgNode} from '@ast-grep/napi';
 import {XMLParser} from 'fast-xml-parser';
 import {ROOT_DIRECTORY} from './iosFiles';
-
-registerDynamicLanguage({kotlin});
 
 export const GRADLE_MODULES = ['app', 'common', 'wear'];
 
@@ -31,10 +27,6 @@ export function listSourceFiles(module: string, extension: string): string[] {
   })
     .filter(filePath => filePath.endsWith(extension))
     .map(filePath => `${directory}/${filePath.replaceAll(path.sep, '/')}`);
-}
-
-export function parseKotlin(source: string): SgNode {
-  return parse('kotlin', source).root();
 }
 
 export function readXml(filePath: string): XmlElement {

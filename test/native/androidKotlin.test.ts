@@ -1,10 +1,6 @@
 import {name as appName} from '../../app.json';
-import {
-  GRADLE_MODULES,
-  listSourceFiles,
-  parseKotlin,
-  readAndroidText,
-} from './androidFiles';
+import {GRADLE_MODULES, listSourceFiles, readAndroidText} from './androidFiles';
+import {parseKotlin} from './parsers';
 
 const APP_PACKAGE = 'app/src/main/java/app/linelight';
 

@@ -1,6 +1,6 @@
 import type {SgNode} from '@ast-grep/napi';
 import {listIosFiles, readIosText} from './iosFiles';
-import {parseSwift} from './iosSwift';
+import {parseSwift} from './parsers';
 
 const SWIFT_PATHS = ['Linelight', 'LinelightWatch'].flatMap(directory =>
   listIosFiles(directory, /\.swift$/),

@@ -1,6 +1,6 @@
 import type {SgNode} from '@ast-grep/napi';
 import {listIosFiles, readIosPlist, readIosText} from './iosFiles';
-import {parseSwift} from './iosSwift';
+import {parseSwift} from './parsers';
 
 // Int is absent: it has 32 bits on most watches, too few for a timestamp.
 const JSON_TYPES: Record<string, string> = {

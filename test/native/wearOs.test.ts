@@ -6,11 +6,11 @@ import {
   findElements,
   findInManifest,
   listPermissions,
-  parseKotlin,
   readAndroidText,
   readXml,
 } from './androidFiles';
 import {ROOT_DIRECTORY} from './iosFiles';
+import {parseKotlin} from './parsers';
 
 const WEAR_PACKAGE = 'wear/src/main/java/app/linelight/wear';
 
@@ -71,6 +71,12 @@ test('the watch cannot open a socket', () => {
     requested: ['VIBRATE', 'WAKE_LOCK'],
     removed: ['INTERNET'],
   });
+});
+
+test('the release build keeps the ambient callbacks', () => {
+  expect(readAndroidText('wear/build.gradle')).toContain(
+    'minifyEnabled = false',
+  );
 });
 
 test('the app installs on watches only', () => {
