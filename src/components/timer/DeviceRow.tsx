@@ -1,10 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, sizes, spacing, type Tone} from '../../theme';
 import {AppText} from '../content/AppText';
 import {StatusPill} from '../content/StatusPill';
 import {Button} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
 import {RefreshCwIcon, XIcon, type IconComponent} from '../icons';
+
+const MIN_TEXT_WIDTH = 88;
 
 export const LINK_STATUSES = {
   connected: {label: 'Connected', tone: 'success'},
@@ -34,12 +36,13 @@ export function DeviceRow({
   onRemove,
   onReconnect,
 }: DeviceRowProps) {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={isNested && styles.nested}>
       <View style={styles.row}>
         <Icon size={sizes.icon} color={colors.textSecondary} />
         <View style={styles.summary}>
-          <View style={styles.text}>
+          <View style={[styles.text, {flexBasis}]}>
             <AppText variant="subheading">{name}</AppText>
             <AppText variant="caption">{description}</AppText>
           </View>
@@ -73,7 +76,7 @@ export function DeviceRow({
 const styles = StyleSheet.create({
   nested: {paddingLeft: spacing.lg},
   row: {flexDirection: 'row', alignItems: 'center', paddingVertical: 6},
-  // The status wraps beneath a long name or large text.
+  // The status wraps beneath large text.
   summary: {
     flex: 1,
     flexDirection: 'row',

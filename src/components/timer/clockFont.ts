@@ -32,7 +32,7 @@ export interface TextBox extends Size {
   minScaleX?: number;
 }
 
-export interface TextFit extends Size {
+interface TextFit extends Size {
   fontSize: number;
   scaleX: number;
 }

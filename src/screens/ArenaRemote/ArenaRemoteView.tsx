@@ -15,7 +15,7 @@ import {styles} from './styles';
 interface ArenaRemoteViewProps {
   side: Side;
   linkStatus: keyof typeof LINK_STATUSES;
-  /** Null while this remote cannot know the time. */
+  /** Null once the link is lost, which leaves no clock and no Done. */
   view: TimerView | null;
   isOwnTurn: boolean;
   onDone(): void;
@@ -38,25 +38,27 @@ export function ArenaRemoteView({
   const {isLandscape, statusWidth, bodyHeight} = useRemoteLayout();
   const buttons = (
     <>
-      <Pressable
-        role="button"
-        aria-label="Done"
-        accessibilityHint="Passes the turn"
-        onPress={onDone}
-        style={({pressed}) => [
-          styles.done,
-          isLandscape ? styles.fill : {height: Math.round(bodyHeight * 0.38)},
-          isOwnTurn && styles.activeDone,
-          pressed && pressedStyle,
-        ]}>
-        <AppText
-          variant="hero"
-          color={isOwnTurn ? colors.textOnDark : colors.primary}
-          maxFontSizeMultiplier={1.3}
-          style={styles.doneLabel}>
-          Done
-        </AppText>
-      </Pressable>
+      {view && (
+        <Pressable
+          role="button"
+          aria-label="Done"
+          accessibilityHint="Passes the turn"
+          onPress={onDone}
+          style={({pressed}) => [
+            styles.done,
+            isLandscape ? styles.fill : {height: Math.round(bodyHeight * 0.38)},
+            isOwnTurn && styles.activeDone,
+            pressed && pressedStyle,
+          ]}>
+          <AppText
+            variant="hero"
+            color={isOwnTurn ? colors.textOnDark : colors.primary}
+            maxFontSizeMultiplier={1.3}
+            style={styles.doneLabel}>
+            Done
+          </AppText>
+        </Pressable>
+      )}
       <EmergencyButton onPress={onEmergency} style={styles.emergency} />
     </>
   );

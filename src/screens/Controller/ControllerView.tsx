@@ -77,7 +77,9 @@ export function ControllerView({
       }
       buttons={buttons}>
       <MirrorCard view={view} width={statusWidth} height={mirrorHeight} />
+      {/* An emergency scrolls to the top, where unconfirmed displays are named. */}
       <ScrollView
+        key={`${view.isEmergency}`}
         style={styles.devices}
         contentContainerStyle={styles.devicesContent}>
         {children}

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {
-  Button,
   Card,
   EmptyState,
   Notice,
@@ -12,6 +11,7 @@ import {
 import {DeviceRow, PeerRow} from '../../components/timer';
 import {LINK_FAILURE_MESSAGES, type DisplayInfo} from '../../network';
 import type {TimerView} from '../../timer';
+import {ActionRow} from './ActionRow';
 
 export function getDisplayName(display: DisplayInfo): string {
   return display.isHeadless ? 'This phone' : display.name;
@@ -54,6 +54,11 @@ export function DisplayList({
   const unconfirmedNames = displays
     .filter(display => display.isEmergencyUnconfirmed)
     .map(getDisplayName);
+  // Only a few rows are in view, so those that need attention come first.
+  const sortedDisplays = [
+    ...displays.filter(display => display.status !== 'connected'),
+    ...displays.filter(display => display.status === 'connected'),
+  ];
   return (
     <>
       {unconfirmedNames.length > 0 && (
@@ -63,14 +68,14 @@ export function DisplayList({
           message="The emergency stop has not been confirmed there. Stop the line by voice or whistle."
         />
       )}
-      <Card isList={displays.length > 0} testID="display-list">
+      <Card isList testID="display-list">
         {displays.length === 0 && (
           <EmptyState
             title="No display is linked"
             message="Add one, and it goes on from here."
           />
         )}
-        {displays.map(display => (
+        {sortedDisplays.map(display => (
           <View key={display.deviceId}>
             <DeviceRow
               name={getDisplayName(display)}
@@ -87,19 +92,13 @@ export function DisplayList({
               ))}
           </View>
         ))}
+        <ActionRow label="Add a display" icon={PlusIcon} onPress={onAdd} />
+        <ActionRow
+          label="Use a computer or TV"
+          icon={TvIcon}
+          onPress={onUseComputer}
+        />
       </Card>
-      <Button
-        label="Add a display"
-        icon={PlusIcon}
-        variant="outline"
-        onPress={onAdd}
-      />
-      <Button
-        label="Use a computer or TV"
-        icon={TvIcon}
-        variant="outline"
-        onPress={onUseComputer}
-      />
     </>
   );
 }

@@ -149,7 +149,7 @@ export function PairingPanel({
           </ScrollView>
         )}
         <View style={styles.bar}>
-          <PhaseStrip view={view} width={columnWidth * 0.42} />
+          <PhaseStrip view={view} width={columnWidth * 0.39} />
           <EmergencyButton
             isNarrow={columnWidth < 400}
             onPress={onEmergency}
