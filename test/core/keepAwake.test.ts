@@ -48,12 +48,22 @@ test('an idle display that is linked stays awake', async () => {
   expect(display.device.isKeptAwake()).toBe(true);
 });
 
-test('an idle phone with a watch stays awake', async () => {
+test('an idle phone stays awake while its watch app is in use', async () => {
+  const {device} = await launchSimpleMode();
+  device.watch.setStatus('connected');
+
+  device.watch.sendRequest('refresh');
+  await advanceSeconds();
+
+  expect(device.isKeptAwake()).toBe(true);
+});
+
+test('a watch that is only nearby does not keep an idle phone awake', async () => {
   const {device} = await launchSimpleMode();
 
   device.watch.setStatus('connected');
 
-  expect(device.isKeptAwake()).toBe(true);
+  expect(device.isKeptAwake()).toBe(false);
 });
 
 test('a finished session may sleep', async () => {

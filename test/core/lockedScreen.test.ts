@@ -108,6 +108,15 @@ test('30 minutes without a clock or a link release them too', async () => {
   expect(device.getBackgroundStatus()).toBeNull();
 });
 
+test('a watch that is only nearby does not prevent that release', async () => {
+  const {device} = await launchSimpleMode();
+  device.watch.setStatus('connected');
+
+  await advanceSeconds(IDLE_TIMEOUT_SEC);
+
+  expect(device.getBackgroundStatus()).toBeNull();
+});
+
 test('Start after that release sounds its signal', async () => {
   const phone = await launchSimpleMode();
   await advanceSeconds(IDLE_TIMEOUT_SEC + 60);

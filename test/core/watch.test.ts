@@ -44,7 +44,8 @@ test('the phone sends the state in the fixture', async () => {
 test('the phone accepts the request in the fixture', async () => {
   const {phone, watch} = await launchShootingWithWatch();
 
-  watch.sendMessage(JSON.stringify(requestFixture));
+  const issuedAtMs = phone.device.services.clock.getNowMs();
+  watch.sendMessage(JSON.stringify({...requestFixture, issuedAtMs}));
   await advanceSeconds();
 
   expect(phone.getView()?.phaseLabel).toBe('PAUSED');
@@ -117,6 +118,15 @@ test('a Start that is delivered late does not start the line', async () => {
   await advanceSeconds(6);
 
   expect(phone.getView()?.phaseLabel).toBe('READY');
+});
+
+test('a Stop that is delivered long after is ignored', async () => {
+  const {phone, watch} = await launchShootingWithWatch();
+
+  watch.sendRequest('stop', 20_000);
+  await advanceSeconds(21);
+
+  expect(phone.getView()?.phaseLabel).toBe('SHOOT');
 });
 
 test('a Next that was overtaken by a tap is refused with a notice', async () => {

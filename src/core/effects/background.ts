@@ -22,7 +22,7 @@ function selectActivity({timer, system}: RootState) {
   const {session, clients, displays} = timer;
   const isLinked =
     [...clients, ...displays].some(({status}) => status !== 'lost') ||
-    system.watchStatus === 'connected';
+    system.isWatchInUse;
   const isCounting = session !== null && getNextChangeMs(session) !== null;
   return {isBusy: isLinked || isCounting, seq: session?.seq};
 }

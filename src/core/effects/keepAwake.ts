@@ -10,7 +10,7 @@ function isAwaitingRemote({timer, system}: RootState): boolean {
     timer.isPairingVisible ||
     (isDisplay &&
       (timer.clients.some(client => client.status !== 'lost') ||
-        system.watchStatus === 'connected'))
+        system.isWatchInUse))
   );
 }
 

@@ -20,6 +20,8 @@ interface SystemState {
   /** True while the Pair screen is open. */
   isSearching: boolean;
   watchStatus: WatchStatus;
+  /** True if the watch app has been open lately, and not merely nearby. */
+  isWatchInUse: boolean;
   /** False if voice mode is on and the language has no offline voice. */
   hasVoice: boolean;
   /** True while the open timer should be heard but the volume is at zero. */
@@ -31,6 +33,7 @@ const initialState: SystemState = {
   nearbyDisplays: [],
   isSearching: false,
   watchStatus: 'absent',
+  isWatchInUse: false,
   hasVoice: true,
   isMuted: false,
 };

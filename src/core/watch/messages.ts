@@ -45,7 +45,7 @@ export interface WatchRequest {
   /** `seq` of the last WatchState received, or 0. */
   seq: number;
   /**
-   * `sentAtMs` of the last WatchState plus the time since its arrival, or 0.
+   * `sentAtMs` of the last WatchState plus the time since its sending, or 0.
    * The phone uses it to reject a request that the platform delivered late.
    */
   issuedAtMs: number;

@@ -14,6 +14,9 @@ import {getWatchView} from './watchState';
 /** A failure this soon after a watch's command is taken to be its answer. */
 const ANSWER_WINDOW_MS = 2000;
 
+/** The watch app asks for the state only while it is on screen. */
+const WATCH_IDLE_TIMEOUT_MS = 30 * 60_000;
+
 /** Sends the watch its view, and gives its commands the same path as a tap. */
 export function startWatchBridge(
   {services, store, clock}: CoreContext,
@@ -21,7 +24,17 @@ export function startWatchBridge(
 ) {
   const {watch} = services;
   const controlsTimer = createRestartableTimer(clock);
+  const idleTimer = createRestartableTimer(services.clock);
   let lastCommandAtMs = -Infinity;
+
+  function markWatchInUse() {
+    idleTimer.start(WATCH_IDLE_TIMEOUT_MS, () =>
+      store.dispatch(systemChanged({isWatchInUse: false})),
+    );
+    if (!store.getState().system.isWatchInUse) {
+      store.dispatch(systemChanged({isWatchInUse: true}));
+    }
+  }
 
   function sendState(notice = '') {
     const state = store.getState();
@@ -48,6 +61,7 @@ export function startWatchBridge(
     if (!request) {
       return;
     }
+    markWatchInUse();
     if (request.type === 'refresh' || !role || !session) {
       sendState();
       return;
@@ -70,7 +84,8 @@ export function startWatchBridge(
     observeStore(
       store,
       state =>
-        state.system.watchStatus === 'connected' && [
+        (state.system.watchStatus === 'connected' ||
+          state.system.isWatchInUse) && [
           state.timer.role,
           state.timer.session,
           selectIsSessionLive(state),
@@ -78,6 +93,7 @@ export function startWatchBridge(
       isConnected => isConnected && sendState(),
     ),
     controlsTimer.cancel,
+    idleTimer.cancel,
   );
 
   return {

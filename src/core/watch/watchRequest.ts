@@ -7,6 +7,9 @@ import type {WatchRequest} from './messages';
 /** The watch's estimate of `issuedAtMs` is early by the link's one-way delay. */
 const REQUEST_EXPIRY_MS = 1500;
 
+/** A late Pause or Stop is still useful, but not in a phase long after. */
+const HALT_EXPIRY_MS = 5000;
+
 const requestSchema: ObjectSchema<WatchRequest> = object({
   type: string()
     .required()
@@ -27,17 +30,15 @@ export function checkWatchRequest(
   sessionSeq: number,
   nowMs: number,
 ): Refusal | null {
-  const isStale = seq !== sessionSeq;
-  const isExpired = nowMs - issuedAtMs > REQUEST_EXPIRY_MS;
+  const delayMs = nowMs - issuedAtMs;
   if (type === 'emergency') {
     return null;
   }
-  // Halting is safe, unless it was meant for a state that is long gone.
   if (type === 'pause' || type === 'stop') {
-    return isStale && isExpired ? 'expired' : null;
+    return delayMs > HALT_EXPIRY_MS ? 'expired' : null;
   }
-  if (isStale) {
+  if (seq !== sessionSeq) {
     return 'stale';
   }
-  return isExpired ? 'expired' : null;
+  return delayMs > REQUEST_EXPIRY_MS ? 'expired' : null;
 }
