@@ -50,8 +50,8 @@ export function startLinkEffects(
   {services, store}: CoreContext,
   {retryLinks, reconnectDisplay}: LinkControls,
 ): Unsubscribe {
-  /** The record last tried for each display, so that none is tried in a loop. */
-  const triedRecords = new Map<string, NearbyDisplay>();
+  /** A record can outlive its display, so only a new or changed one counts. */
+  const previousRecords = new Map<string, NearbyDisplay>();
 
   function relinkDisplays() {
     const {timer, system} = store.getState();
@@ -61,12 +61,13 @@ export function startLinkEffects(
         record => record.deviceId === deviceId,
       );
       if (!nearby || display.status === 'connected') {
-        triedRecords.delete(deviceId);
+        previousRecords.delete(deviceId);
         continue;
       }
-      const target = findNewTarget(display, nearby);
-      if (target && !isEqual(nearby, triedRecords.get(deviceId))) {
-        triedRecords.set(deviceId, nearby);
+      const isNewRecord = !isEqual(nearby, previousRecords.get(deviceId));
+      previousRecords.set(deviceId, nearby);
+      const target = isNewRecord && findNewTarget(display, nearby);
+      if (target) {
         reconnectDisplay(deviceId, target);
       }
     }
