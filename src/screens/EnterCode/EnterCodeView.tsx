@@ -39,10 +39,10 @@ export function EnterCodeView({
     <Card>
       <View>
         <AppText role="heading" variant="heading">
-          {displayName ?? 'Copy them from the display'}
+          {displayName ?? 'Type what the display shows'}
         </AppText>
         <AppText variant="caption">
-          If it shows no code, tap its screen and choose Pairing.
+          No code on it? Tap its screen, then Pairing.
         </AppText>
       </View>
       <View style={hasTwoColumns ? styles.fieldRow : styles.fields}>
@@ -55,7 +55,7 @@ export function EnterCodeView({
             autoFocus={isAutoFocused}
             autoComplete="off"
             keyboardType="number-pad"
-            returnKeyType={displayName ? 'go' : 'next'}
+            returnKeyType={hasAddress ? 'go' : 'next'}
             submitBehavior="submit"
             onChangeText={text => onChange('code', text)}
             onSubmitEditing={

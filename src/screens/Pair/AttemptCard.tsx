@@ -6,7 +6,11 @@ import {
   useAnnouncement,
   WifiOffIcon,
 } from '../../components';
-import {PAIR_FAILURE_MESSAGES, selectLanAddresses} from '../../core';
+import {
+  PAIR_FAILURE_MESSAGES,
+  selectLanAddresses,
+  type PairRole,
+} from '../../core';
 import {useAppSelector} from '../../hooks';
 import {formatAddress} from '../../network';
 import {getOpponent} from '../../timer';
@@ -45,17 +49,17 @@ interface AttemptCardProps {
 function RecoveryButtons({attempt, onConnect}: AttemptCardProps) {
   const returnToController = useReturnToController();
   const {failure, pairRole} = attempt;
+  function retryAs(role: PairRole) {
+    onConnect({...attempt, pairRole: role});
+  }
   const retryButton = (
-    <Button label="Try again" onPress={() => onConnect(attempt)} />
+    <Button label="Try again" onPress={() => retryAs(pairRole)} />
   );
 
   if (failure === 'side taken' && pairRole !== 'director') {
     const side = getOpponent(pairRole);
     return (
-      <Button
-        label={`Join as archer ${side}`}
-        onPress={() => onConnect({...attempt, pairRole: side})}
-      />
+      <Button label={`Join as archer ${side}`} onPress={() => retryAs(side)} />
     );
   }
   switch (failure) {
@@ -73,7 +77,7 @@ function RecoveryButtons({attempt, onConnect}: AttemptCardProps) {
           <Button
             label="Join as director"
             variant="outline"
-            onPress={() => onConnect({...attempt, pairRole: 'director'})}
+            onPress={() => retryAs('director')}
           />
         </>
       );

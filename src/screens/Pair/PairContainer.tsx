@@ -59,6 +59,8 @@ export function PairContainer({navigation}: ScreenProps<'Pair'>) {
 
   return (
     <PairingScreen
+      // Resets the scroll position, so that the attempt's card starts in view.
+      key={attempt ? 'attempt' : 'list'}
       title={isAddingDisplay ? 'Add a display' : 'Pair with a display'}
       maxWidth={
         hasTwoColumns && !attempt ? sizes.wideContentMaxWidth : undefined

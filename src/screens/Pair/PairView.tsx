@@ -113,7 +113,7 @@ export function PairView(props: PairViewProps) {
     <Card isList>
       <ListRow
         title="Use a computer or TV"
-        subtitle="Any browser becomes a display"
+        subtitle="Any browser is a display"
         icon={hasTiles ? TvIcon : undefined}
         onPress={props.onUseComputer}
       />

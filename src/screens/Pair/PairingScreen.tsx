@@ -22,7 +22,7 @@ export function PairingScreen(screenProps: PairingScreenProps) {
 
   function raiseEmergency() {
     sendCommand({type: 'emergency'});
-    haptics.play('alert');
+    haptics.play('press');
     returnToController();
   }
 

@@ -32,7 +32,7 @@ const STATES = {
   denied: {
     title: 'Local network access is off',
     message:
-      'Linelight needs it to reach displays on your Wi-Fi. Allow Local Network in Settings.',
+      'Linelight needs it to reach displays. Allow Local Network in Settings.',
     icon: WifiOffIcon,
     tone: 'warning',
   },

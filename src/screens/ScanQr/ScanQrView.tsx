@@ -60,7 +60,7 @@ export function ScanQrView({
               Point at the display’s QR code
             </AppText>
             <AppText variant="caption" isCentered>
-              If it shows none, tap its screen and choose Pairing.
+              No code on it? Tap its screen, then Pairing.
             </AppText>
           </View>
           <Button
