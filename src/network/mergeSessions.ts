@@ -24,17 +24,14 @@ export interface MergeOptions {
   nowMs: number;
 }
 
-function markChanged(session: Session, nowMs: number): Session {
-  return {...session, changedAtMs: Math.max(nowMs, session.changedAtMs + 1)};
-}
-
-/** Pauses a running session that nobody on this line has been warned of. */
-export function pauseUnannounced(session: Session, nowMs: number): Session {
-  if (!isRunning(session)) {
-    return session;
-  }
-  const paused = pausePhase(completeLastSecond(session, nowMs), nowMs);
-  return markChanged({...paused, transition: 'halt'}, nowMs);
+/** Stops the line now, with the halt tone, and supersedes `session` everywhere. */
+export function haltSession(session: Session, nowMs: number): Session {
+  return {
+    ...pausePhase(completeLastSecond(session, nowMs), nowMs),
+    transition: 'halt',
+    phaseStartedAt: nowMs,
+    changedAtMs: Math.max(nowMs, session.changedAtMs + 1),
+  };
 }
 
 function isHolding(session: Session): boolean {
@@ -61,7 +58,13 @@ function selectWinner(options: MergeOptions): Session {
     return own;
   }
   const isLate = nowMs - incoming.changedAtMs > COMMAND_EXPIRY_MS;
-  return isGroup && isLate ? pauseUnannounced(incoming, nowMs) : incoming;
+  if (!isGroup || !isLate) {
+    return incoming;
+  }
+  // The other displays have had no signal for that change.
+  return isRunning(incoming) || isRunning(own)
+    ? haltSession(incoming, nowMs)
+    : {...incoming, transition: 'silent'};
 }
 
 /** One session from two. It keeps the raised and cleared emergencies of both. */
@@ -71,20 +74,9 @@ export function mergeSessions(options: MergeOptions): Session {
   const incoming = advanceSession(options.incoming, nowMs);
   const winner = selectWinner({...options, own, incoming});
 
-  const merged = addEmergencyIds(
-    winner,
-    {
-      emergencyIds: [...own.emergencyIds, ...incoming.emergencyIds],
-      clearedEmergencyIds: [
-        ...own.clearedEmergencyIds,
-        ...incoming.clearedEmergencyIds,
-      ],
-    },
-    nowMs,
-  );
-  const hasFrozen = isRunning(winner) && !isRunning(merged);
+  const loser = winner === own ? incoming : own;
   return {
-    ...(hasFrozen ? markChanged(merged, nowMs) : merged),
+    ...addEmergencyIds(winner, loser, nowMs),
     seq: Math.max(own.seq, incoming.seq),
   };
 }

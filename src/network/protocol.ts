@@ -22,7 +22,7 @@ export const SILENCE_TIMEOUT_MS = 2500;
 /** How long a client retries, and how long a display holds its slot. */
 export const RECONNECT_TIMEOUT_MS = 60_000;
 
-/** A larger change of offset is another clock, not a correction. */
+/** A display whose clock differs by more is on another clock than the group. */
 export const MAX_CLOCK_CORRECTION_MS = 500;
 
 /** The keys are the `reason` of the `refused` event. */
@@ -54,10 +54,6 @@ export const deviceIdSchema = string().strict().required().max(64);
 const roleSchema = string().required().oneOf(CLIENT_ROLES);
 const sideSchema = string().oneOf(SIDES);
 
-export const versionSchema = object({
-  protocolVersion: number().default(PROTOCOL_VERSION),
-}).required();
-
 export const helloSchema = object({
   deviceId: deviceIdSchema,
   name: nameSchema,
@@ -76,7 +72,7 @@ export const helloSchema = object({
 export type Hello = InferType<typeof helloSchema>;
 
 export const pingSchema = object({
-  sentAtMs: timeSchema.required(),
+  sentAtMs: timeSchema,
   /** To add to the display's clock as it was when this connection began. */
   clockOffsetMs: timeSchema,
   displayCount: countSchema,

@@ -128,11 +128,16 @@ export function applyCommand(
   if (typeof outcome === 'string') {
     return {session: advanceSession(session, nowMs), refusal: outcome};
   }
+  // A held session may be out of date. An emergency merges by its id, so it does
+  // not have to supersede the group's session, which would rewind the line.
+  const isHeld = current.isIsolated && command.type === 'emergency';
   const applied: Session = {
     ...outcome,
-    isIsolated: false,
+    isIsolated: isHeld,
     seq: Math.max(current.seq + 1, seq),
-    changedAtMs: Math.max(requestedMs, current.changedAtMs + 1),
+    changedAtMs: isHeld
+      ? current.changedAtMs
+      : Math.max(requestedMs, current.changedAtMs + 1),
   };
   return {session: advanceSession(applied, nowMs), refusal: null};
 }

@@ -94,6 +94,14 @@ describe('isolateSession', () => {
     expect(isolateAfter(3).run(5, 'start', 10).view.color).toBe('green');
   });
 
+  test('outlasts an emergency, which does not supersede the group', () => {
+    expect(isolateAfter(30).run(5, 'emergency').session).toMatchObject({
+      isEmergency: true,
+      isIsolated: true,
+      changedAtMs: START_MS + 1,
+    });
+  });
+
   test('outlasts a refused command', () => {
     const timer = isolateAfter(30);
 

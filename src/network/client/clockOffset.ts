@@ -1,4 +1,4 @@
-export const INITIAL_SAMPLE_COUNT = 3;
+const INITIAL_SAMPLE_COUNT = 3;
 
 const WINDOW_MS = 60_000;
 
@@ -33,9 +33,10 @@ export function createOffsetEstimator() {
 
   return {
     /**
-     * Null until the third sample, and then the mean of the three. After that
-     * it is the midpoint of the tightest bounds of the last minute, which an
-     * uneven delay does not bias as it does a mean.
+     * Null until the third sample, and then the mean of the three, kept within
+     * their bounds in case an outage has delayed one. After that it is the
+     * midpoint of the tightest bounds of the last minute, which an uneven delay
+     * does not bias as it does a mean.
      */
     addSample(sample: ClockSample): number | null {
       totalCount += 1;
@@ -47,7 +48,8 @@ export function createOffsetEstimator() {
       }
       if (totalCount === INITIAL_SAMPLE_COUNT) {
         const sumMs = samples.reduce((sum, s) => sum + getMidpointMs([s]), 0);
-        return sumMs / samples.length;
+        const {lowerMs, upperMs} = getBounds(samples);
+        return Math.min(upperMs, Math.max(lowerMs, sumMs / samples.length));
       }
       // One of the clocks has moved since the older samples were taken.
       while (samples.length > 1 && isContradictory(samples)) {

@@ -1,5 +1,5 @@
-import {applyCommand, REFUSAL_MESSAGES} from '../../timer';
-import type {Command, Refusal, Session} from '../../timer';
+import {applyCommand, REFUSAL_MESSAGES, replaceSession} from '../../timer';
+import type {Command, Format, Refusal, Session} from '../../timer';
 import type {CommandError} from '../protocol';
 import {createRestartableTimer} from '../restartableTimer';
 import type {SessionClock} from '../sessionClock';
@@ -16,8 +16,11 @@ export const COMMAND_FAILURE_MESSAGES: Record<CommandFailure, string> = {
   unconfirmed: 'No display confirmed that press. Check the connection.',
 };
 
+/** A format goes out as a `sync`, and is confirmed or expires like a command. */
+type Request = Command | {type: 'sync'; session: Session; baseSeq: number};
+
 interface PendingCommand {
-  command: Command;
+  command: Request;
   seq: number;
   resendCount: number;
   /** The links that have not refused it. */
@@ -43,7 +46,7 @@ export function createCommandSender(options: CommandSenderOptions) {
   const confirmationTimer = createRestartableTimer(clock);
   let pending: PendingCommand | null = null;
 
-  function send(command: Command, resendCount = 0) {
+  function send(command: Request, resendCount = 0) {
     const links = options
       .getLinks()
       .filter(link => link.getState().status === 'connected');
@@ -89,6 +92,16 @@ export function createCommandSender(options: CommandSenderOptions) {
 
   return {
     send: (command: Command) => send(command),
+    sendFormat(format: Format) {
+      const current = getSession();
+      if (!current) {
+        onFailure('unconfirmed');
+        return;
+      }
+      const nowMs = Math.floor(clock.getNowMs());
+      const session = replaceSession(current, format, nowMs);
+      send({type: 'sync', session, baseSeq: current.seq});
+    },
     handleError,
     close: confirmationTimer.cancel,
   };

@@ -26,16 +26,22 @@ export interface Handshake {
   deviceId: string;
   name: string;
   session: Session;
-  /** The display's session clock minus the client's device clock. */
+  /** The display's session clock at `hello`, minus the client's device clock. */
   offsetMs: number;
+  /** True if the display has moved `session` onto the client's session clock. */
+  hasSwitchedClock: boolean;
 }
 
-/** Raised only after `onReady`. */
 export interface DisplayListener {
+  /** Called on `ok`, before the client has sent anything but `hello`. */
+  onAccept?(deviceId: string): void;
+  getPingFields?(offsetMs: number | null): PingFields;
+  /** If true, the handshake waits until the display has switched its clock. */
+  isOtherClock?(offsetMs: number): boolean;
+  /** This and the following are called only after `onReady`. */
   onState(session: Session): void;
   onError(error: CommandError): void;
   onOffset?(offsetMs: number): void;
-  getPingFields?(offsetMs: number): PingFields;
 }
 
 interface ConnectionOptions {
@@ -47,7 +53,7 @@ interface ConnectionOptions {
   onReady(handshake: Handshake): void;
   onPeers(peers: Peer[]): void;
   /** Not called after `close`. */
-  onEnd(refusedReason: RefusedReason | null): void;
+  onEnd(refusedReason: RefusedReason | null, wasAccepted: boolean): void;
 }
 
 export interface Connection {
@@ -68,7 +74,7 @@ function parseRefusedReason(payload: unknown): RefusedReason {
 export function openConnection(options: ConnectionOptions): Connection {
   const {deviceClock, listener} = options;
   const silenceTimer = createRestartableTimer(deviceClock);
-  let display: Omit<Handshake, 'offsetMs'> | null = null;
+  let display: ReturnType<typeof parseOk> = null;
   let heartbeat: ReturnType<typeof startHeartbeat> | null = null;
   let phase: 'connecting' | 'open' | 'ready' | 'closed' = 'connecting';
 
@@ -95,17 +101,19 @@ export function openConnection(options: ConnectionOptions): Connection {
   function end(refusedReason: RefusedReason | null) {
     if (phase !== 'closed') {
       close();
-      options.onEnd(refusedReason);
+      options.onEnd(refusedReason, display !== null);
     }
   }
 
-  function handleOffset(offsetMs: number) {
+  function handleOffset(offsetMs: number, isApplied: boolean) {
     if (phase === 'ready') {
       listener.onOffset?.(offsetMs);
+    } else if (!isApplied && listener.isOtherClock?.(offsetMs)) {
+      heartbeat?.sendPing();
     } else if (display) {
       phase = 'ready';
       cancelHandshakeTimeout();
-      options.onReady({...display, offsetMs});
+      options.onReady({...display, offsetMs, hasSwitchedClock: isApplied});
     }
   }
 
@@ -113,6 +121,10 @@ export function openConnection(options: ConnectionOptions): Connection {
     display = parseOk(payload);
     if (!display) {
       end('protocol version');
+      return;
+    }
+    listener.onAccept?.(display.deviceId);
+    if (phase === 'closed') {
       return;
     }
     heartbeat = startHeartbeat({
@@ -146,7 +158,10 @@ export function openConnection(options: ConnectionOptions): Connection {
     } else if (event === 'state') {
       handleState(parseSession(payload));
     } else if (event === 'peers') {
-      options.onPeers(parseWithSchema(peersSchema, payload) ?? []);
+      const peers = parseWithSchema(peersSchema, payload);
+      if (peers) {
+        options.onPeers(peers);
+      }
     } else if (event === 'error' && phase === 'ready') {
       const error = parseWithSchema(errorSchema, payload);
       if (error) {

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import type {Clock} from '../../services';
-import {addEmergencyIds, createEmergencyId, replaceSession} from '../../timer';
-import type {Command, Format, Session} from '../../timer';
+import {addEmergencyIds, createEmergencyId} from '../../timer';
+import type {Command, Session} from '../../timer';
 import type {PairingTarget} from '../pairing';
-import {MAX_DISPLAY_COUNT} from '../protocol';
+import {MAX_CLOCK_CORRECTION_MS, MAX_DISPLAY_COUNT} from '../protocol';
 import type {SessionClock} from '../sessionClock';
 import {createCommandSender} from './commandSender';
 import type {CommandFailure} from './commandSender';
@@ -13,7 +13,7 @@ import type {LinkFailure, LinkState} from './displayLink';
 import {
   describeMember,
   getArenaSides,
-  isConnected,
+  getCommandTargets,
   isShowing,
 } from './groupMember';
 import type {DisplayInfo, GroupMember} from './groupMember';
@@ -62,7 +62,10 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
   const sender = createCommandSender({
     clock,
     getSession: groupSession.getSession,
-    getLinks: () => getMembers().map(member => member.link),
+    getLinks: () =>
+      getCommandTargets(getMembers(), groupSession.getSession()).map(
+        member => member.link,
+      ),
     onFailure: options.onCommandFailure,
   });
 
@@ -80,7 +83,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
   function update() {
     const members = getMembers();
     updateIsolation(members);
-    const group = {count: members.length, arenaSides: getArenaSides(members)};
+    const group = {count: entries.size, arenaSides: getArenaSides(members)};
     if (!isEqual(group, announcedGroup)) {
       announcedGroup = group;
       members.forEach(member => member.link.sendPing());
@@ -101,22 +104,33 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     member.link.close();
   }
 
+  /** Deletes `member` and returns true if display `deviceId` would be a ninth. */
+  function refuseIfFull(member: GroupMember, deviceId: string): boolean {
+    const otherDisplays = getMembers().filter(
+      other =>
+        other !== member && other.deviceId !== deviceId && !other.isHeadless,
+    );
+    const isFull =
+      !member.isHeadless && otherDisplays.length >= MAX_DISPLAY_COUNT;
+    if (isFull) {
+      deleteMember(member, 'too many displays');
+      update();
+    }
+    return isFull;
+  }
+
   function handleReady(member: GroupMember, handshake: Handshake) {
+    if (refuseIfFull(member, handshake.deviceId)) {
+      return;
+    }
     const previous = findMember(handshake.deviceId);
     if (previous && previous !== member) {
       deleteMember(previous, 'cancelled');
     }
-    const otherDisplays = getMembers().filter(
-      other => other !== member && !other.isHeadless,
-    );
-    if (!member.isHeadless && otherDisplays.length >= MAX_DISPLAY_COUNT) {
-      deleteMember(member, 'too many displays');
-      return;
-    }
     member.deviceId = handshake.deviceId;
     member.name = handshake.name;
     groupSession.handleHandshake(member, handshake, previous !== undefined);
-    // The display needs the group's clock before it gets the group's session.
+    // The display needs its clock corrected before it gets the group's session.
     member.link.sendPing();
     update();
     entries.get(member)?.(null);
@@ -127,6 +141,25 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
       deleteMember(member, failure);
     }
     update();
+  }
+
+  function getPingFields(member: GroupMember, offsetMs: number | null) {
+    const others = getMembers().filter(other => other !== member);
+    return {
+      clockOffsetMs:
+        offsetMs === null ? undefined : clock.getOffsetMs() - offsetMs,
+      // Attempts count, so that a display knows of the group before it forms.
+      displayCount: entries.size,
+      arenaSides: getArenaSides(others),
+    };
+  }
+
+  function isOtherClock(offsetMs: number): boolean {
+    const differenceMs = Math.abs(offsetMs - clock.getOffsetMs());
+    return (
+      groupSession.getSession() !== null &&
+      differenceMs > MAX_CLOCK_CORRECTION_MS
+    );
   }
 
   function createMember(target: PairingTarget, addOptions: AddOptions) {
@@ -151,13 +184,9 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
             update();
           },
           onError: error => sender.handleError(member.link, error),
-          getPingFields: offsetMs => ({
-            clockOffsetMs: clock.getOffsetMs() - offsetMs,
-            displayCount: getMembers().length,
-            arenaSides: getArenaSides(
-              getMembers().filter(other => other !== member),
-            ),
-          }),
+          onAccept: displayId => refuseIfFull(member, displayId),
+          getPingFields: offsetMs => getPingFields(member, offsetMs),
+          isOtherClock,
         },
         onReady: handshake => handleReady(member, handshake),
         onChange: state => handleLinkChange(member, state),
@@ -193,6 +222,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
       [...entries.keys()]
         .filter(member => member.deviceId === null)
         .forEach(member => deleteMember(member, 'cancelled'));
+      update();
     },
 
     removeDisplay(deviceId: string) {
@@ -220,16 +250,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
       }
     },
 
-    loadFormat(format: Format) {
-      const session = groupSession.getSession();
-      if (!session || !getMembers().some(isConnected)) {
-        options.onCommandFailure('unconfirmed');
-        return;
-      }
-      const nowMs = Math.floor(clock.getNowMs());
-      groupSession.setSession(replaceSession(session, format, nowMs));
-      update();
-    },
+    loadFormat: sender.sendFormat,
 
     close() {
       [...entries.keys()].forEach(member => deleteMember(member, 'cancelled'));

@@ -13,6 +13,9 @@ import type {
 
 const RETRY_INTERVAL_MS = 2000;
 
+/** A display that accepted the last attempt is tried again this soon. */
+const RELINK_INTERVAL_MS = 250;
+
 /** Before the first link, a host gets this many attempts. */
 const PAIRING_ATTEMPTS_PER_HOST = 2;
 
@@ -110,13 +113,17 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
     }
   }
 
-  function handleEnd(refusedReason: RefusedReason | null) {
+  function handleEnd(
+    refusedReason: RefusedReason | null,
+    wasAccepted: boolean,
+  ) {
     connection = null;
     if (refusedReason) {
       fail(refusedReason);
       return;
     }
-    const nextAttemptAtMs = hasLinked ? lastAttemptAtMs + RETRY_INTERVAL_MS : 0;
+    const intervalMs = wasAccepted ? RELINK_INTERVAL_MS : RETRY_INTERVAL_MS;
+    const nextAttemptAtMs = hasLinked ? lastAttemptAtMs + intervalMs : 0;
     retryTimer.start(nextAttemptAtMs - deviceClock.getNowMs(), retry);
     if (state.status === 'connected') {
       resetRetryPeriod();
@@ -182,7 +189,8 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
       }
     },
     retryNow() {
-      if (state.status === 'reconnecting' && !connection?.isOpen()) {
+      // A handshake in progress may be on a network that has gone.
+      if (state.status === 'reconnecting') {
         attemptCount = 0;
         startAttempt();
       } else if (hasLinked && state.failure === 'unreachable') {

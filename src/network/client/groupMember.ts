@@ -39,6 +39,18 @@ export function isShowing(member: GroupMember): boolean {
   return isConnected(member) && (!member.isHeadless || hasPage);
 }
 
+/**
+ * The members that can confirm a command. A server without pages shows nothing,
+ * so it counts only while it runs the timer alone and has not lost a page.
+ */
+export function getCommandTargets(
+  members: readonly GroupMember[],
+  session: Session | null,
+): GroupMember[] {
+  const isAlone = members.length === 1 && !session?.isIsolated;
+  return members.filter(member => isAlone || isShowing(member));
+}
+
 export function getArenaSides(members: readonly GroupMember[]): Side[] {
   const sides = members
     .flatMap(member => member.link.getState().peers)
@@ -61,7 +73,9 @@ export function describeMember(
     isConnected(member) &&
     reportedSession?.changedAtMs === session?.changedAtMs;
   const isEmergencyUnconfirmed =
-    session?.isEmergency === true && !reportedSession?.isEmergency;
+    session?.emergencyIds.some(
+      id => !reportedSession?.emergencyIds.includes(id),
+    ) ?? false;
   return [
     {
       ...member.link.getState(),

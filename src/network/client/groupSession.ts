@@ -1,8 +1,12 @@
-import {isolateSession, shiftSession} from '../../timer';
+import {
+  addEmergencyIds,
+  isolateSession,
+  isRunning,
+  restoreSession,
+} from '../../timer';
 import type {Session} from '../../timer';
-import {isSameSession, mergeSessions, pauseUnannounced} from '../mergeSessions';
+import {haltSession, isSameSession, mergeSessions} from '../mergeSessions';
 import type {MergeOptions} from '../mergeSessions';
-import {MAX_CLOCK_CORRECTION_MS} from '../protocol';
 import type {SessionClock} from '../sessionClock';
 import {createSessionRunner} from '../sessionRunner';
 import type {SessionRunner} from '../sessionRunner';
@@ -20,6 +24,8 @@ interface GroupSessionOptions {
 export function createGroupSession(options: GroupSessionOptions) {
   const {clock, getMembers} = options;
   let runner: SessionRunner | null = null;
+  /** The copy as it was when a display last reported. */
+  let confirmedSession: Session | null = null;
 
   const getNowMs = () => Math.floor(clock.getNowMs());
   const getSession = () => runner?.getSession() ?? null;
@@ -56,24 +62,22 @@ export function createGroupSession(options: GroupSessionOptions) {
       isGroup: getMembers().length > 1,
       nowMs: getNowMs(),
     });
+    confirmedSession = merged;
     member.reportedSession = incoming;
     member.expectedSession = incoming;
     setSession(isShowing(member) ? {...merged, isIsolated: false} : merged);
   }
 
-  /** Returns how far the display's clock is from the group's afterwards. */
-  function alignClock(member: GroupMember, offsetMs: number): number {
-    const differenceMs = offsetMs - clock.getOffsetMs();
-    const isOtherClock = Math.abs(differenceMs) > MAX_CLOCK_CORRECTION_MS;
-    if (getMembers().some(other => other !== member && isConnected(other))) {
-      return isOtherClock ? Math.round(differenceMs) : 0;
+  /**
+   * Since the last report the copy has run on unseen, perhaps past a detail that
+   * never shot. It goes back to what was confirmed, as after a crash.
+   */
+  function revertToConfirmed(own: Session) {
+    if (confirmedSession && isRunning(confirmedSession)) {
+      const nowMs = getNowMs();
+      const restored = restoreSession(confirmedSession, nowMs);
+      setSession(haltSession(addEmergencyIds(restored, own, nowMs), nowMs));
     }
-    if (runner && isOtherClock) {
-      runner.switchClock(offsetMs);
-    } else if (!runner) {
-      clock.setOffsetMs(offsetMs);
-    }
-    return 0;
   }
 
   function getHandshakePriority(
@@ -103,30 +107,29 @@ export function createGroupSession(options: GroupSessionOptions) {
     /** `isKnown` is true if this display has been in the group before. */
     handleHandshake(
       member: GroupMember,
-      {session, offsetMs}: Handshake,
+      {session: incoming, offsetMs, hasSwitchedClock}: Handshake,
       isKnown: boolean,
     ) {
-      const isSameClock =
-        Math.abs(offsetMs - clock.getOffsetMs()) <= MAX_CLOCK_CORRECTION_MS;
-      const incoming = shiftSession(session, -alignClock(member, offsetMs));
-      const priority = getHandshakePriority(
-        member,
-        incoming,
-        isKnown && isSameClock,
-      );
       const own = getSession();
-      // A spare display takes over a clock that no display has been showing.
-      if (own && priority === 'own' && !hasWitness(member)) {
-        setSession(pauseUnannounced(own, getNowMs()));
+      if (!own) {
+        clock.setOffsetMs(offsetMs);
+      }
+      // Times that were shifted from another clock cannot order two sessions.
+      const isReturning = isKnown && !hasSwitchedClock;
+      const priority = getHandshakePriority(member, incoming, isReturning);
+      const isSuperseded =
+        priority === 'own' ||
+        (priority !== 'incoming' &&
+          incoming.changedAtMs < (own?.changedAtMs ?? 0));
+      if (own && isSuperseded && !hasWitness(member)) {
+        revertToConfirmed(own);
       }
       member.isJoining = priority === 'own';
       merge(member, incoming, priority);
     },
 
     handleState(member: GroupMember, incoming: Session) {
-      const own = getSession();
-      member.isJoining &&=
-        incoming.id !== own?.id || incoming.isIsolated !== own.isIsolated;
+      member.isJoining &&= incoming.id !== getSession()?.id;
       const isHoldDecisive = incoming.isIsolated && !hasWitness(member);
       const tiePriority = isHoldDecisive ? 'incoming on tie' : 'own on tie';
       merge(member, incoming, member.isJoining ? 'own' : tiePriority);

@@ -9,6 +9,7 @@ import {createOffsetEstimator} from './clockOffset';
 const FAST_PERIOD_MS = 2000;
 const FAST_INTERVAL_MS = 100;
 const INTERVAL_MS = 1000;
+/** Bounds the memory that a server which never answers can cost. */
 const MAX_PENDING_COUNT = 50;
 
 export type PingFields = Omit<Ping, 'sentAtMs'>;
@@ -16,10 +17,13 @@ export type PingFields = Omit<Ping, 'sentAtMs'>;
 interface HeartbeatOptions {
   channel: Channel;
   deviceClock: Clock;
-  /** Called only once the first offset is known. */
-  getPingFields(offsetMs: number): PingFields;
-  /** The display's clock, as it was at `hello`, minus `deviceClock`. */
-  onOffset(offsetMs: number): void;
+  /** `offsetMs` is null until the first offset is known. */
+  getPingFields(offsetMs: number | null): PingFields;
+  /**
+   * `offsetMs` is the display's clock, as it was at `hello`, minus `deviceClock`.
+   * `isApplied` is true if the display has since applied a `clockOffsetMs`.
+   */
+  onOffset(offsetMs: number, isApplied: boolean): void;
 }
 
 /** Pings three times in turn, and then at intervals, to measure the offset. */
@@ -27,12 +31,12 @@ export function startHeartbeat(options: HeartbeatOptions) {
   const {channel, deviceClock} = options;
   const estimator = createOffsetEstimator();
   const pingTimer = createRestartableTimer(deviceClock);
-  const pendingPings: Ping[] = [];
+  const pendingPings: Array<Ping & {sentAtMs: number}> = [];
   let offsetMs: number | null = null;
   let fastUntilMs = 0;
 
   function sendPing() {
-    const fields = offsetMs === null ? {} : options.getPingFields(offsetMs);
+    const fields = options.getPingFields(offsetMs);
     const ping = {...fields, sentAtMs: deviceClock.getNowMs()};
     pendingPings.push(ping);
     if (pendingPings.length > MAX_PENDING_COUNT) {
@@ -69,7 +73,7 @@ export function startHeartbeat(options: HeartbeatOptions) {
       fastUntilMs = returnedAtMs + FAST_PERIOD_MS;
       pingTimer.start(FAST_INTERVAL_MS, sendPing);
     }
-    options.onOffset(offsetMs);
+    options.onOffset(offsetMs, ping.clockOffsetMs !== undefined);
   }
 
   sendPing();

@@ -45,7 +45,7 @@ export function openSessionMirror(
   let runner: SessionRunner | null = null;
   let display: DisplayIdentity | null = null;
   /** Raised here, and not yet seen in a session from the display. */
-  let undeliveredIds: number[] = [];
+  let undeliveredId: number | null = null;
 
   const getNowMs = () => Math.floor(clock.getNowMs());
 
@@ -57,7 +57,8 @@ export function openSessionMirror(
   });
 
   function showSession(session: Session) {
-    const added = {emergencyIds: undeliveredIds, clearedEmergencyIds: []};
+    const emergencyIds = undeliveredId === null ? [] : [undeliveredId];
+    const added = {emergencyIds, clearedEmergencyIds: []};
     const shown = addEmergencyIds(session, added, getNowMs());
     if (runner) {
       runner.setSession(shown);
@@ -70,7 +71,9 @@ export function openSessionMirror(
 
   function handleState(session: Session) {
     const knownIds = [...session.emergencyIds, ...session.clearedEmergencyIds];
-    undeliveredIds = undeliveredIds.filter(id => !knownIds.includes(id));
+    if (undeliveredId !== null && knownIds.includes(undeliveredId)) {
+      undeliveredId = null;
+    }
     showSession(session);
   }
 
@@ -78,9 +81,9 @@ export function openSessionMirror(
     display = {deviceId, name};
     clock.setOffsetMs(offsetMs);
     handleState(session);
-    undeliveredIds.forEach(emergencyId =>
-      sender.send({type: 'emergency', emergencyId}),
-    );
+    if (undeliveredId !== null) {
+      sender.send({type: 'emergency', emergencyId: undeliveredId});
+    }
   }
 
   function handleLinkChange(state: LinkState) {
@@ -108,9 +111,8 @@ export function openSessionMirror(
         sender.send(command);
         return;
       }
-      const emergencyId = createEmergencyId(runner.getSession(), getNowMs());
-      undeliveredIds = [emergencyId];
-      sender.send({type: 'emergency', emergencyId});
+      undeliveredId ??= createEmergencyId(runner.getSession(), getNowMs());
+      sender.send({type: 'emergency', emergencyId: undeliveredId});
       showSession(runner.getSession());
     },
     retryNow: link.retryNow,

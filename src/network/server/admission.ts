@@ -6,12 +6,12 @@ import {
   MAX_PAGE_COUNT,
   PROTOCOL_VERSION,
   RECONNECT_TIMEOUT_MS,
-  versionSchema,
 } from '../protocol';
 import type {Hello, RefusedReason} from '../protocol';
 import {createAttemptLimiter} from './attemptLimiter';
 import {isSameSlot} from './clientRegistry';
 import type {HostClient} from './clientRegistry';
+import {LOCAL_ADDRESS} from './localChannel';
 
 interface DisplayStatus {
   clients: readonly HostClient[];
@@ -43,7 +43,7 @@ function checkSlot(hello: Hello, status: DisplayStatus): RefusedReason | null {
 }
 
 /** Decides which `hello` a display accepts. */
-export function createAdmission(clock: Clock, code: string) {
+export function createAdmission(clock: Clock, displayId: string, code: string) {
   const limiter = createAttemptLimiter(clock);
   const removedUntilMs = new Map<string, number>();
 
@@ -53,12 +53,16 @@ export function createAdmission(clock: Clock, code: string) {
       address: string,
       status: DisplayStatus,
     ): Hello | RefusedReason {
-      const version = parseWithSchema(versionSchema, payload)?.protocolVersion;
-      if (version !== undefined && version !== PROTOCOL_VERSION) {
+      const {protocolVersion = PROTOCOL_VERSION} = Object(payload);
+      if (protocolVersion !== PROTOCOL_VERSION) {
         return 'protocol version';
       }
       const hello = parseWithSchema(helloSchema, payload);
-      if (!hello) {
+      // `ok` discloses `displayId`, which is also a local controller's id.
+      if (
+        !hello ||
+        (hello.deviceId === displayId && address !== LOCAL_ADDRESS)
+      ) {
         return 'invalid hello';
       }
       const isLinked = status.clients.some(

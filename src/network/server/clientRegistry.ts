@@ -121,6 +121,13 @@ export function createClientRegistry(clock: Clock, onChange: () => void) {
 
     remove,
 
+    /** They keep their slots, and reconnect by themselves. */
+    disconnectMirrors() {
+      [...entries]
+        .filter(entry => entry.client.role !== 'controller')
+        .forEach(entry => entry.channel.close());
+    },
+
     broadcast(event: string, payload: unknown) {
       entries.forEach(entry => entry.channel.emit(event, payload));
     },

@@ -63,9 +63,9 @@ function emitError(channel: Channel, message: string, payload: unknown) {
 /** The display's side of the protocol, over channels from any transport. */
 export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
   const {runner, deviceClock, deviceId, name, code} = options;
-  const admission = createAdmission(deviceClock, code);
-  const membership = createGroupMembership(runner);
+  const admission = createAdmission(deviceClock, deviceId, code);
   const registry = createClientRegistry(deviceClock, handleClientsChange);
+  const membership = createGroupMembership(runner, registry.disconnectMirrors);
   let lastController: HostClient | undefined;
   let status: HostStatus = {clients: [], arenaSides: []};
 
@@ -104,18 +104,13 @@ export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
   }
 
   function handlePing(hello: Hello, channel: Channel, payload: unknown) {
-    const ping = parseWithSchema(pingSchema, payload);
+    const ping = parseWithSchema(pingSchema, payload ?? {});
     if (!ping) {
       emitError(channel, 'invalid payload', payload);
       return;
     }
     if (hello.role === 'controller') {
-      const hasSwitchedClock = membership.handlePing(ping);
-      // Their offsets no longer hold. They measure again when they reconnect.
-      registry
-        .getClients()
-        .filter(client => hasSwitchedClock && client.role !== 'controller')
-        .forEach(client => registry.getChannel(client.deviceId)?.close());
+      membership.handlePing(ping);
       reportStatus();
     }
     const receivedAtMs = runner.clock.getNowMs();
@@ -141,14 +136,14 @@ export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
     if (!command) {
       return 'invalid payload';
     }
-    if (hello.role !== 'controller') {
-      const remoteSide = hello.arenaSide ?? undefined;
-      return runner.applyCommand({...command, remoteSide});
+    if (type !== 'emergency' && membership.isBehind(command.seq)) {
+      return 'stale';
     }
-    // The controller chose this command for the group's state, not for ours.
-    return membership.isAwaitingSync() && type !== 'emergency'
-      ? 'stale'
-      : runner.applyCommand(command);
+    const remoteSide = hello.role === 'arena_remote' ? hello.arenaSide : null;
+    return runner.applyCommand({
+      ...command,
+      remoteSide: remoteSide ?? undefined,
+    });
   }
 
   function handleEvent(

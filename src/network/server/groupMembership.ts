@@ -1,82 +1,88 @@
-import {COMMAND_EXPIRY_MS, isolateSession} from '../../timer';
+import {addEmergencyIds, COMMAND_EXPIRY_MS, isolateSession} from '../../timer';
 import type {Side} from '../../timer';
 import {mergeSessions} from '../mergeSessions';
 import {MAX_CLOCK_CORRECTION_MS} from '../protocol';
 import type {Ping, Sync} from '../protocol';
 import type {SessionRunner} from '../sessionRunner';
 
-/** What a display knows of its controller's group, and how it follows it. */
-export function createGroupMembership(runner: SessionRunner) {
+/**
+ * What a display knows of its controller's group, and how it follows it.
+ * `onBeforeClockSwitch` runs before any session time moves to another clock.
+ */
+export function createGroupMembership(
+  runner: SessionRunner,
+  onBeforeClockSwitch: () => void,
+) {
   const {clock} = runner;
   let baseOffsetMs = clock.getOffsetMs();
+  let isFirstOffset = true;
   let displayCount = 1;
   let arenaSides: Side[] = [];
-  let isAwaitingSync = false;
 
-  function getPriority({baseSeq, issuedAtMs = Infinity}: Sync) {
-    // TCP can deliver a `sync` long after an outage, when it no longer holds.
-    if (clock.getNowMs() - issuedAtMs > COMMAND_EXPIRY_MS) {
-      return 'own';
+  const getNowMs = () => Math.floor(clock.getNowMs());
+
+  function applyOffset(clockOffsetMs: number) {
+    // Any later offset corrects a measurement, so deadlines must not move with it.
+    if (isFirstOffset && Math.abs(clockOffsetMs) > MAX_CLOCK_CORRECTION_MS) {
+      onBeforeClockSwitch();
+      runner.switchClock(baseOffsetMs + clockOffsetMs);
+    } else {
+      clock.setOffsetMs(baseOffsetMs + clockOffsetMs);
     }
-    const hasUnseenCommand = runner.getSession().seq > (baseSeq ?? -1);
-    return hasUnseenCommand ? 'incoming on tie' : 'incoming';
+    isFirstOffset = false;
   }
 
   return {
     getArenaSides: () => arenaSides,
 
-    /** True while the session may differ from the group's, after an outage. */
-    isAwaitingSync: () => isAwaitingSync,
+    /** True if command `seq` was chosen for a session that has not arrived. */
+    isBehind(seq = 0): boolean {
+      const session = runner.getSession();
+      return displayCount > 1 && (session.isIsolated || seq > session.seq + 1);
+    },
 
     handleControllerHello(isSameController: boolean) {
       baseOffsetMs = clock.getOffsetMs();
-      if (!isSameController) {
-        displayCount = 1;
-        isAwaitingSync = false;
-      }
+      isFirstOffset = true;
+      displayCount = isSameController ? displayCount : 1;
     },
 
     handleControllerLoss() {
       arenaSides = [];
       if (displayCount > 1) {
-        isAwaitingSync = true;
-        const nowMs = Math.floor(clock.getNowMs());
-        runner.setSession(isolateSession(runner.getSession(), nowMs));
+        runner.setSession(isolateSession(runner.getSession(), getNowMs()));
       }
     },
 
-    /** Returns true if the display has switched to another clock. */
-    handlePing(ping: Ping): boolean {
+    handlePing(ping: Ping) {
       displayCount = ping.displayCount ?? displayCount;
       arenaSides = ping.arenaSides ?? arenaSides;
-      if (ping.clockOffsetMs === undefined) {
-        return false;
+      if (ping.clockOffsetMs !== undefined) {
+        applyOffset(ping.clockOffsetMs);
       }
-      const offsetMs = baseOffsetMs + ping.clockOffsetMs;
-      const isOtherClock =
-        Math.abs(offsetMs - clock.getOffsetMs()) > MAX_CLOCK_CORRECTION_MS;
-      if (isOtherClock) {
-        runner.switchClock(offsetMs);
-      } else {
-        clock.setOffsetMs(offsetMs);
-      }
-      return isOtherClock;
     },
 
     /** Returns false if `sync` has expired; only its emergencies count then. */
     handleSync(sync: Sync): boolean {
-      const priority = getPriority(sync);
-      isAwaitingSync &&= priority === 'own';
+      const {session, baseSeq = Infinity, issuedAtMs = Infinity} = sync;
+      const own = runner.getSession();
+      const nowMs = getNowMs();
+      // TCP can deliver a `sync` long after an outage, when it no longer holds.
+      if (nowMs - issuedAtMs > COMMAND_EXPIRY_MS) {
+        runner.setSession(addEmergencyIds(own, session, nowMs));
+        return false;
+      }
+      const hasUnseenCommand = own.seq > baseSeq;
       runner.setSession(
         mergeSessions({
-          own: runner.getSession(),
-          incoming: sync.session,
-          priority,
+          own,
+          incoming: session,
+          priority: hasUnseenCommand ? 'incoming on tie' : 'incoming',
           isGroup: false,
-          nowMs: Math.floor(clock.getNowMs()),
+          nowMs,
         }),
       );
-      return priority !== 'own';
+      return true;
     },
   };
 }

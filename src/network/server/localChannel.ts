@@ -2,6 +2,8 @@ import type {ConnectChannel} from '../client';
 import type {Channel, ServerChannel} from '../transport/channel';
 import {createChannelEvents} from '../transport/channelEvents';
 
+export const LOCAL_ADDRESS = 'local';
+
 type ChannelEvents = ReturnType<typeof createChannelEvents>;
 
 function defer(task: () => void) {
@@ -33,7 +35,7 @@ export function createLocalConnector(
     const serverEvents = createChannelEvents();
     accept({
       ...createEndpoint(serverEvents, clientEvents),
-      remoteAddress: 'local',
+      remoteAddress: LOCAL_ADDRESS,
     });
     defer(onOpen);
     return createEndpoint(clientEvents, serverEvents);

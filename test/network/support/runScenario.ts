@@ -1,0 +1,128 @@
+import {createFakeNetwork} from './fakeNetwork';
+import {createSafetyMonitor} from './safetyMonitor';
+import type {Action, Scenario} from './scenario';
+import {TestController} from './testController';
+import {TestDisplay} from './testDisplay';
+import {linkMirror} from './testMirror';
+import {advanceTime} from './virtualTime';
+
+/** Links a line and a served page, plays the steps, and then ends every fault. */
+export async function runScenario(scenario: Scenario) {
+  const {format, maxDelayMs, delaySeed} = scenario;
+  const network = createFakeNetwork({
+    delayMs: [5, maxDelayMs],
+    seed: delaySeed,
+  });
+  const monitor = createSafetyMonitor();
+  const displays: TestDisplay[] = [];
+  const pairingDisplays = new Set<TestDisplay>();
+  let controller = createController(0);
+
+  function createDisplay(clockOffsetMs: number) {
+    const display = new TestDisplay(network, {format, clockOffsetMs});
+    monitor.watchDisplay(display);
+    displays.push(display);
+    return display;
+  }
+
+  function createController(clockOffsetMs: number) {
+    const created = new TestController(network, {clockOffsetMs});
+    const listedIds = new Set<string>();
+    created.onDisplaysChange = () => {
+      const ids = created.displays.map(({deviceId}) => deviceId);
+      displays
+        .filter(
+          ({deviceId}) => ids.includes(deviceId) && !listedIds.has(deviceId),
+        )
+        .filter(() => ids.length > 1)
+        .forEach(display => monitor.groupedDisplays.add(display));
+      ids.forEach(id => listedIds.add(id));
+    };
+    return created;
+  }
+
+  /** What discovery or the operator does for a new display or a new code. */
+  function linkDisplay(display: TestDisplay) {
+    const {deviceId, target} = display;
+    const known = controller.displays.find(info => info.deviceId === deviceId);
+    if (known && known.target.code !== target.code) {
+      controller.group.reconnect(deviceId, target);
+    } else if (!known && !pairingDisplays.has(display)) {
+      pairingDisplays.add(display);
+      void controller.group
+        .addDisplay(target)
+        .then(() => pairingDisplays.delete(display));
+    }
+  }
+
+  function recover() {
+    [controller, ...displays].forEach(({address}) => network.restore(address));
+    controller.group.cancelPairing();
+    pairingDisplays.clear();
+    displays.forEach(linkDisplay);
+    controller.group.retryNow();
+    page.mirror.reconnect(pageHost.target);
+  }
+
+  function replaceController(clockOffsetMs: number) {
+    controller.kill();
+    displays.forEach(display => display.host.removeClient(controller.deviceId));
+    monitor.groupedDisplays.clear();
+    pairingDisplays.clear();
+    controller = createController(clockOffsetMs);
+    displays.forEach(linkDisplay);
+  }
+
+  function runAction(action: Action) {
+    const deviceIndex = 'deviceIndex' in action ? action.deviceIndex : 0;
+    const display = displays[(deviceIndex - 1) % displays.length];
+    const device = (deviceIndex > 0 && display) || controller;
+    switch (action.type) {
+      case 'press':
+        monitor.recordPress(
+          action.command,
+          device === display ? display : null,
+        );
+        return device.send(action.command);
+      case 'pressPageEmergency':
+        return page.send({type: 'emergency'});
+      case 'loadFormat':
+        return device.loadFormat(action.format);
+      case 'drop':
+        return network.drop(device.address, action.direction);
+      case 'restore':
+        return network.restore(device.address);
+      case 'recover':
+        return recover();
+      case 'close':
+        return network.closeConnections(device.address);
+      case 'restart':
+        device.restart(action.systemTimeChangeMs);
+        pairingDisplays.clear();
+        return displays.forEach(linkDisplay);
+      case 'addDisplay':
+        return (
+          displays.length < 8 &&
+          linkDisplay(createDisplay(action.clockOffsetMs))
+        );
+      case 'replaceController':
+        return replaceController(action.clockOffsetMs);
+    }
+  }
+
+  const [firstOffsetMs = 0, ...otherOffsetsMs] = scenario.clockOffsetsMs;
+  const pageHost = createDisplay(firstOffsetMs);
+  await controller.pair(pageHost);
+  for (const clockOffsetMs of otherOffsetsMs) {
+    await controller.pair(createDisplay(clockOffsetMs));
+    monitor.groupedDisplays.add(pageHost);
+  }
+  const page = await linkMirror(network, pageHost);
+
+  for (const {action, waitMs} of scenario.steps) {
+    runAction(action);
+    await advanceTime(waitMs);
+  }
+  recover();
+  return {network, controller, displays, page, violations: monitor.violations};
+}
