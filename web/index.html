@@ -37,11 +37,11 @@
         <div id="timer"></div>
         <div id="badges">
           <div id="remotes" class="badge" hidden></div>
-          <div id="badge" data-testid="connection-badge" role="status">
+          <div id="badge" role="status">
             <svg id="badge-icon" class="icon" viewBox="0 0 24 24">
               <path
                 d="M2 9a15 15 0 0 1 20 0M6 14a9 9 0 0 1 12 0M12 19v.1" /></svg
-            ><span id="badge-label"></span>
+            ><span id="badge-label" data-testid="connection-badge"></span>
           </div>
         </div>
         <div

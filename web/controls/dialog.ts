@@ -7,7 +7,7 @@ function getSubjectKey(session: Session): string {
   return [session.id, session.seq, isRunning(session)].join();
 }
 
-/** It covers only the timer, so that Emergency stop stays within reach. */
+/** It never covers the toolbar, so that Emergency stop stays within reach. */
 export function createDialog(sendCommand: (command: Command) => void) {
   const dialog = getElement('dialog');
   const cancelButton = getElement('dialog-cancel');

@@ -19,7 +19,10 @@ export function createTimerDisplay(clock: TickerClock) {
   const faces = [mainFace, sideFaces.A, sideFaces.B];
   let shownViewJson = '';
 
-  new ResizeObserver(() => fitAllText(container)).observe(container);
+  const refitText = () => fitAllText(container);
+  new ResizeObserver(refitText).observe(container);
+  // Even an inline font loads asynchronously.
+  void document.fonts.load('1em Clock').then(refitText);
 
   function stopClocks(): void {
     faces.forEach(face => face.stop());
@@ -53,7 +56,7 @@ export function createTimerDisplay(clock: TickerClock) {
       applyPhaseColor(display, view.color);
       display.classList.toggle('is-match', view.sides !== null);
       replaceChildren(container, [createLayout(view)]);
-      fitAllText(container);
+      refitText();
     },
     /** For when the clock's offset changes. */
     restartTickers: () => faces.forEach(face => face.restartTicker()),

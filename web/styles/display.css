@@ -75,7 +75,7 @@
 
 .stage {
   grid-area: stage;
-  padding: 7vmin 3vmin;
+  padding: 7vmin 1.6vmin;
 }
 
 .word {
@@ -280,6 +280,11 @@
 @media (orientation: portrait) {
   .single {
     grid-template: 'heading' 14% 'stage' 65% 'rail' 21% / 100%;
+  }
+
+  /* One digit is no taller than two, so the count does not jump at 9. */
+  .digits {
+    max-height: 66vw;
   }
 
   /* The right side holds the connection badge. */

@@ -9,11 +9,11 @@
   display: grid;
   grid-gap: 0.7rem;
   width: 100%;
-  max-width: 28rem;
-  margin: auto;
 }
 
 #join .card {
+  max-width: 28rem;
+  margin: auto;
   text-align: center;
 }
 
@@ -143,13 +143,18 @@
   }
 }
 
+/* It sits in a corner and dims nothing, because archers still read the timer. */
 #dialog {
   position: relative;
   display: flex;
   height: 100%;
-  padding: 1rem;
+  padding: 0.6rem;
   overflow: auto;
-  background: var(--scrim);
+}
+
+#dialog .card {
+  max-width: 25rem;
+  margin: auto 0 0 auto;
 }
 
 #dialog-choices {
