@@ -1,5 +1,5 @@
 /** The events of the LAN protocol, apart from the commands in the timer. */
-import {array, number, object, string} from 'yup';
+import {array, object, string} from 'yup';
 import type {InferType} from 'yup';
 import {
   countSchema,

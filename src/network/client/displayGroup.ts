@@ -3,7 +3,6 @@ import type {Clock} from '../../services';
 import {addEmergencyIds, createEmergencyId} from '../../timer';
 import type {Command, Session} from '../../timer';
 import type {PairingTarget} from '../pairing';
-import {MAX_CLOCK_CORRECTION_MS, MAX_DISPLAY_COUNT} from '../protocol';
 import type {SessionClock} from '../sessionClock';
 import {createCommandSender} from './commandSender';
 import type {CommandFailure} from './commandSender';
@@ -14,7 +13,7 @@ import {
   describeMember,
   getArenaSides,
   getCommandTargets,
-  isShowing,
+  isGroupFull,
 } from './groupMember';
 import type {DisplayInfo, GroupMember} from './groupMember';
 import {createGroupSession} from './groupSession';
@@ -50,7 +49,6 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
   /** Members, and pairing attempts that have no `deviceId` yet. */
   const entries = new Map<GroupMember, (failure: AddFailure | null) => void>();
   let displays: DisplayInfo[] = [];
-  let hadShowingMember = false;
   let announcedGroup = {};
 
   const getMembers = () =>
@@ -69,20 +67,9 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     onFailure: options.onCommandFailure,
   });
 
-  function updateIsolation(members: GroupMember[]) {
-    const hasShowingMember = members.some(isShowing);
-    // A sole display runs on by itself, and so does the controller's copy.
-    const isHoldExpected =
-      members.length > 1 || members.some(member => member.isHeadless);
-    if (hasShowingMember !== hadShowingMember) {
-      groupSession.setIsolated(!hasShowingMember && isHoldExpected);
-    }
-    hadShowingMember = hasShowingMember;
-  }
-
   function update() {
     const members = getMembers();
-    updateIsolation(members);
+    groupSession.updateIsolation();
     const group = {count: entries.size, arenaSides: getArenaSides(members)};
     if (!isEqual(group, announcedGroup)) {
       announcedGroup = group;
@@ -106,12 +93,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
 
   /** Deletes `member` and returns true if display `deviceId` would be a ninth. */
   function refuseIfFull(member: GroupMember, deviceId: string): boolean {
-    const otherDisplays = getMembers().filter(
-      other =>
-        other !== member && other.deviceId !== deviceId && !other.isHeadless,
-    );
-    const isFull =
-      !member.isHeadless && otherDisplays.length >= MAX_DISPLAY_COUNT;
+    const isFull = !member.isHeadless && isGroupFull(getMembers(), deviceId);
     if (isFull) {
       deleteMember(member, 'too many displays');
       update();
@@ -154,14 +136,6 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     };
   }
 
-  function isOtherClock(offsetMs: number): boolean {
-    const differenceMs = Math.abs(offsetMs - clock.getOffsetMs());
-    return (
-      groupSession.getSession() !== null &&
-      differenceMs > MAX_CLOCK_CORRECTION_MS
-    );
-  }
-
   function createMember(target: PairingTarget, addOptions: AddOptions) {
     const {known, connectHeadless} = addOptions;
     const {deviceId, name} = options;
@@ -186,7 +160,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
           onError: error => sender.handleError(member.link, error),
           onAccept: displayId => refuseIfFull(member, displayId),
           getPingFields: offsetMs => getPingFields(member, offsetMs),
-          isOtherClock,
+          isOtherClock: groupSession.isOtherClock,
         },
         onReady: handshake => handleReady(member, handshake),
         onChange: state => handleLinkChange(member, state),

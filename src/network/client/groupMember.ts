@@ -1,4 +1,5 @@
 import type {Session, Side} from '../../timer';
+import {MAX_DISPLAY_COUNT} from '../protocol';
 import type {DisplayLink, LinkState} from './displayLink';
 
 /** One display of a controller. */
@@ -49,6 +50,17 @@ export function getCommandTargets(
 ): GroupMember[] {
   const isAlone = members.length === 1 && !session?.isIsolated;
   return members.filter(member => isAlone || isShowing(member));
+}
+
+/** True if `members` leave no room for the display `deviceId`. */
+export function isGroupFull(
+  members: readonly GroupMember[],
+  deviceId: string,
+): boolean {
+  const otherDisplays = members.filter(
+    member => member.deviceId !== deviceId && !member.isHeadless,
+  );
+  return otherDisplays.length >= MAX_DISPLAY_COUNT;
 }
 
 export function getArenaSides(members: readonly GroupMember[]): Side[] {

@@ -7,6 +7,7 @@ import {
 import type {Session} from '../../timer';
 import {haltSession, isSameSession, mergeSessions} from '../mergeSessions';
 import type {MergeOptions} from '../mergeSessions';
+import {MAX_CLOCK_CORRECTION_MS} from '../protocol';
 import type {SessionClock} from '../sessionClock';
 import {createSessionRunner} from '../sessionRunner';
 import type {SessionRunner} from '../sessionRunner';
@@ -26,6 +27,7 @@ export function createGroupSession(options: GroupSessionOptions) {
   let runner: SessionRunner | null = null;
   /** The copy as it was when a display last reported. */
   let confirmedSession: Session | null = null;
+  let hadShowingMember = false;
 
   const getNowMs = () => Math.floor(clock.getNowMs());
   const getSession = () => runner?.getSession() ?? null;
@@ -104,6 +106,11 @@ export function createGroupSession(options: GroupSessionOptions) {
     getSession,
     setSession,
 
+    /** Without a session the controller has no clock yet, and adopts any. */
+    isOtherClock: (offsetMs: number) =>
+      runner !== null &&
+      Math.abs(offsetMs - clock.getOffsetMs()) > MAX_CLOCK_CORRECTION_MS,
+
     /** `isKnown` is true if this display has been in the group before. */
     handleHandshake(
       member: GroupMember,
@@ -136,13 +143,21 @@ export function createGroupSession(options: GroupSessionOptions) {
     },
 
     /** Holds the copy as the displays hold theirs while none is connected. */
-    setIsolated(isIsolated: boolean) {
+    updateIsolation() {
+      const members = getMembers();
+      const hasShowingMember = members.some(isShowing);
       const own = getSession();
-      if (own) {
-        setSession(
-          isIsolated ? isolateSession(own, getNowMs()) : {...own, isIsolated},
-        );
+      if (!own || hasShowingMember === hadShowingMember) {
+        return;
       }
+      hadShowingMember = hasShowingMember;
+      // A sole display runs on by itself, and so does the copy.
+      const isHeld =
+        !hasShowingMember &&
+        (members.length > 1 || members.some(member => member.isHeadless));
+      setSession(
+        isHeld ? isolateSession(own, getNowMs()) : {...own, isIsolated: false},
+      );
     },
 
     /** Sends `sync` to every connected display that differs. */
