@@ -101,6 +101,14 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     return isFull;
   }
 
+  function handleAccept(member: GroupMember, deviceId: string) {
+    const previous = findMember(deviceId);
+    // Two links to one display would keep replacing each other's connection.
+    if (!refuseIfFull(member, deviceId) && previous !== member) {
+      previous?.link.close();
+    }
+  }
+
   function handleReady(member: GroupMember, handshake: Handshake) {
     if (refuseIfFull(member, handshake.deviceId)) {
       return;
@@ -158,7 +166,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
             update();
           },
           onError: error => sender.handleError(member.link, error),
-          onAccept: displayId => refuseIfFull(member, displayId),
+          onAccept: displayId => handleAccept(member, displayId),
           getPingFields: offsetMs => getPingFields(member, offsetMs),
           isOtherClock: groupSession.isOtherClock,
         },

@@ -1,3 +1,5 @@
+import {applyCommand} from '../../../src/timer';
+import type {Command} from '../../../src/timer';
 import {createFakeNetwork} from './fakeNetwork';
 import {createSafetyMonitor} from './safetyMonitor';
 import type {Action, Scenario} from './scenario';
@@ -65,6 +67,7 @@ export async function runScenario(scenario: Scenario) {
   }
 
   function replaceController(clockOffsetMs: number) {
+    network.drop(controller.address);
     controller.kill();
     displays.forEach(display => display.host.removeClient(controller.deviceId));
     monitor.groupedDisplays.clear();
@@ -73,17 +76,30 @@ export async function runScenario(scenario: Scenario) {
     displays.forEach(linkDisplay);
   }
 
+  function press(
+    device: TestDisplay | TestController,
+    commands: readonly Command[],
+  ) {
+    const isAccepted = (command: Command) =>
+      device.history.length > 0 &&
+      !applyCommand(device.session, command, device.clock.getNowMs()).refusal;
+    const command = commands.find(isAccepted) ?? commands[0];
+    if (command) {
+      monitor.recordPress(
+        command,
+        device instanceof TestDisplay ? device : null,
+      );
+      device.send(command);
+    }
+  }
+
   function runAction(action: Action) {
     const deviceIndex = 'deviceIndex' in action ? action.deviceIndex : 0;
     const display = displays[(deviceIndex - 1) % displays.length];
     const device = (deviceIndex > 0 && display) || controller;
     switch (action.type) {
       case 'press':
-        monitor.recordPress(
-          action.command,
-          device === display ? display : null,
-        );
-        return device.send(action.command);
+        return press(device, action.commands);
       case 'pressPageEmergency':
         return page.send({type: 'emergency'});
       case 'loadFormat':

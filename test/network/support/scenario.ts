@@ -1,8 +1,25 @@
 /** Generated runs of a line: presses, network faults and restarts. */
 import fc from 'fast-check';
+import type {Command} from '../../../src/timer';
 import {commandArbitrary, formatArbitrary} from '../../timer/arbitraries';
 
 const HOUR_MS = 3_600_000;
+
+/** Keeps the line running, which is when a fault can do harm. */
+const ADVANCING_COMMANDS: Command[] = [
+  {type: 'clearEmergency'},
+  {type: 'start'},
+  {type: 'next'},
+];
+
+/** Mostly with phases of a few seconds, so that faults coincide with deadlines. */
+const lineFormatArbitrary = fc.oneof(
+  formatArbitrary,
+  formatArbitrary.filter(
+    ({walkUpSec, shootSec, perArrowSec}) =>
+      Math.max(walkUpSec, shootSec, perArrowSec ?? 0) <= 12,
+  ),
+);
 
 const clockOffsetArbitrary = fc.oneof(
   fc.integer({min: -700, max: 700}),
@@ -23,13 +40,17 @@ function createAction<Type extends string, Fields extends object>(
 }
 
 const actionArbitrary = fc.oneof(
-  createAction(36, 'press', {deviceIndex, command: commandArbitrary}),
-  createAction(6, 'press', {
+  // The first of `commands` that the device would accept is pressed.
+  createAction(30, 'press', {
     deviceIndex,
-    command: fc.constant({type: 'start'} as const),
+    commands: fc.array(commandArbitrary, {minLength: 1, maxLength: 4}),
+  }),
+  createAction(16, 'press', {
+    deviceIndex,
+    commands: fc.constant(ADVANCING_COMMANDS),
   }),
   createAction(1, 'pressPageEmergency', {}),
-  createAction(2, 'loadFormat', {deviceIndex, format: formatArbitrary}),
+  createAction(2, 'loadFormat', {deviceIndex, format: lineFormatArbitrary}),
   createAction(7, 'drop', {
     deviceIndex,
     direction: fc.constantFrom('both', 'incoming', 'outgoing'),
@@ -53,7 +74,7 @@ const waitArbitrary = fc.oneof(
 );
 
 export const scenarioArbitrary = fc.record({
-  format: formatArbitrary,
+  format: lineFormatArbitrary,
   clockOffsetsMs: fc.array(clockOffsetArbitrary, {minLength: 1, maxLength: 4}),
   maxDelayMs: fc.constantFrom(5, 30, 80),
   delaySeed: fc.noShrink(fc.nat()),
