@@ -1,6 +1,6 @@
 import {advanceSession, getCues} from '../timer';
 import type {Cue, Phrase, Session, Signal} from '../timer';
-import {getSignalDurationMs} from './signals';
+import {getToneDurationMs} from './signals';
 
 /** A cue that is later than this is dropped. */
 export const MAX_LATENESS_MS = 500;
@@ -58,7 +58,7 @@ function planPhrases({atMs, signal, phrases}: Cue): PlannedPhrase[] {
   return phrases.map(phrase => {
     // A signal would mask a phrase, so only urgent ones are spoken over it.
     const isUrgent = phrase === 'stop' || typeof phrase === 'number';
-    const delayMs = signal && !isUrgent ? getSignalDurationMs(signal) : 0;
+    const delayMs = signal && !isUrgent ? getToneDurationMs(signal) : 0;
     return {key: String(phrase), atMs: atMs + delayMs, phrase};
   });
 }

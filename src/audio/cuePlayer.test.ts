@@ -150,7 +150,7 @@ describe('two signals in close succession', () => {
     expect(fixture.getOnsetsMs()).toEqual([0, 10_000, 10_900]);
   });
 
-  test('cannot be counted as three after a 1 s walk-up', async () => {
+  test('are two and then one, well apart, after a 1 s walk-up', async () => {
     const format = {...INDOOR, walkUpSec: 1};
     const {audio, sendCommand} = await openPlayerFixture({format});
 
@@ -158,9 +158,25 @@ describe('two signals in close succession', () => {
     jest.advanceTimersByTime(3000);
 
     expect(audio.getSounds()).toMatchObject([
-      {burstCount: 1, durationMs: 400},
+      {burstCount: 2, durationMs: 360},
       {burstCount: 1, durationMs: 800},
     ]);
+  });
+
+  test.each([
+    [8800, [2, 'halt', 2, 1]],
+    [9300, [2, 'halt', 1]],
+  ])('a walk-up resumed at %i ms sounds %j', async (atMs, expectedSignals) => {
+    const {audio, sendCommand} = await openPlayerFixture();
+    sendCommand(START);
+    jest.advanceTimersByTime(atMs);
+    sendCommand(PAUSE);
+    jest.advanceTimersByTime(5000);
+
+    sendCommand(START);
+    jest.advanceTimersByTime(5000);
+
+    expect(audio.getSignals()).toEqual(expectedSignals);
   });
 });
 

@@ -2,13 +2,16 @@ import type {AudioOutput, Clock, Speech, Unsubscribe} from '../services';
 import {advanceSession, EMERGENCY_SOUND, type Session} from '../timer';
 import {createAnnouncer} from './announcer';
 import {MAX_LATENESS_MS, planCues} from './cuePlan';
-import {getSignalDurationMs} from './signals';
+import {getToneDurationMs} from './signals';
 import {createSignalScheduler, type SignalScheduler} from './signalScheduler';
 
 export type SoundMode = 'voice' | 'beep' | 'silent';
 
 export interface CuePlayer {
-  /** Starts the audio output. If that fails it rejects, and can be retried. */
+  /**
+   * Starts the audio output. If that fails it rejects, and the player tries
+   * again for as long as it has cues to sound.
+   */
   open(): Promise<void>;
   /** Ends all sound and releases the output. */
   close(): Promise<void>;
@@ -39,6 +42,7 @@ interface Dependencies {
 /** How often the audio clock is checked for drift and interruptions. */
 const CHECK_INTERVAL_MS = 250;
 const STALLED_CHECK_INTERVAL_MS = 50;
+const OPEN_RETRY_DELAY_MS = 1000;
 /** Lets the test's phrase, or a Bluetooth buffer, end before the output closes. */
 const TEST_TAIL_MS = 2000;
 
@@ -96,6 +100,9 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
     setSession(session, nowMs);
     announcer.setEnabled(scheduler !== null && soundMode === 'voice');
     if (!scheduler) {
+      if (hasCuesToSound(nowMs)) {
+        cancelCheck = clock.startTimer(OPEN_RETRY_DELAY_MS, retryOpening);
+      }
       return;
     }
     soundCues(scheduler, nowMs);
@@ -130,8 +137,16 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
 
   async function acquireOutput() {
     openingOutput ??= openOutput();
-    await openingOutput;
-    synchronize();
+    try {
+      await openingOutput;
+    } finally {
+      synchronize();
+    }
+  }
+
+  function retryOpening() {
+    // `open` has already reported the failure.
+    acquireOutput().catch(() => {});
   }
 
   async function releaseOutput() {
@@ -164,7 +179,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
     }
     const sessionAtStart = session;
     scheduler?.playSignal('walk_up', getSessionNowMs());
-    await waitFor(getSignalDurationMs('walk_up'));
+    await waitFor(getToneDurationMs('walk_up'));
     if (session === sessionAtStart) {
       announcer.speakPhrase('walk_up');
     }

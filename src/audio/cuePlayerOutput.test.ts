@@ -22,6 +22,25 @@ describe('opening and closing', () => {
     expect(audio.getSignals()).toEqual([2]);
   });
 
+  test.each([
+    [START, [1]],
+    [EMERGENCY, [5]],
+  ])(
+    'after a failure to open, %j sounds %j once it can',
+    async (command, expectedSignals) => {
+      const {audio, player, sendCommand} = createPlayerFixture();
+      audio.beginInterruption();
+      await player.open().catch(() => {});
+      sendCommand(command);
+      await jest.advanceTimersByTimeAsync(5000);
+
+      audio.endInterruption();
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(audio.getSignals()).toEqual(expectedSignals);
+    },
+  );
+
   test('an emergency waits for the output to open', async () => {
     const {audio, player, sendCommand} = createPlayerFixture();
     sendCommand(EMERGENCY);

@@ -2,11 +2,8 @@ import type {Clock, SampleContext, SampleSource} from '../services';
 import type {Signal} from '../timer';
 import {isRepeat, MAX_LATENESS_MS, splitAtTime} from './cuePlan';
 import type {PlannedSignal} from './cuePlan';
-import {
-  createSignalBuffers,
-  fitSignalDurationMs,
-  getSignalDurationMs,
-} from './signals';
+import {createToneBuffers, getToneDurationMs, selectTone} from './signals';
+import type {Tone} from './signals';
 
 // `currentTime` advances in steps of one hardware buffer, up to about 100 ms on
 // Bluetooth. A smaller error than this is therefore not evidence of drift.
@@ -18,6 +15,7 @@ const ALIGNMENT_TOLERANCE_MS = 1;
 const STALL_TIMEOUT_MS = 200;
 
 interface Timing extends PlannedSignal {
+  tone: Tone;
   /** The onset on the audio clock. */
   startSec: number;
   durationMs: number;
@@ -36,7 +34,7 @@ function isLaterEvent(event: PlannedSignal, earlier: PlannedSignal): boolean {
 
 /** Keeps the sources of `context` in step with a list of planned signals. */
 export function createSignalScheduler(context: SampleContext, clock: Clock) {
-  const buffers = createSignalBuffers(context);
+  const buffers = createToneBuffers(context);
   let pending: Playback[] = [];
   let sounding: Playback | null = null;
   let lastStarted: PlannedSignal | null = null;
@@ -57,12 +55,9 @@ export function createSignalScheduler(context: SampleContext, clock: Clock) {
 
   function startPlayback(timing: Timing): Playback {
     const source = context.createBufferSource();
-    source.buffer = buffers[timing.signal];
+    source.buffer = buffers[timing.tone];
     source.connect(context.destination);
     source.start(timing.startSec);
-    if (timing.durationMs < getSignalDurationMs(timing.signal)) {
-      source.stop(getEndSec(timing));
-    }
     const delayMs = getDelayMs(timing);
     const startMs = clock.getNowMs() + delayMs;
     const isAligned = delayMs <= ALIGNMENT_WINDOW_MS;
@@ -94,21 +89,21 @@ export function createSignalScheduler(context: SampleContext, clock: Clock) {
     return (
       playback.key === timing.key &&
       playback.atMs === timing.atMs &&
-      playback.durationMs === timing.durationMs &&
+      playback.tone === timing.tone &&
       Math.abs(playback.startSec - timing.startSec) * 1000 <=
         (isAlignmentDue ? ALIGNMENT_TOLERANCE_MS : DRIFT_TOLERANCE_MS)
     );
   }
 
   function getTimings(signals: PlannedSignal[], nowMs: number): Timing[] {
-    return signals.map((planned, index) => {
+    return signals.flatMap((planned, index) => {
       const onsetMs = Math.max(planned.atMs, nowMs);
       const intervalMs = (signals[index + 1]?.atMs ?? Infinity) - onsetMs;
-      return {
-        ...planned,
-        startSec: audioSec + (onsetMs - nowMs) / 1000,
-        durationMs: fitSignalDurationMs(planned.signal, intervalMs),
-      };
+      const tone = selectTone(planned.signal, intervalMs);
+      const startSec = audioSec + (onsetMs - nowMs) / 1000;
+      return tone
+        ? [{...planned, tone, startSec, durationMs: getToneDurationMs(tone)}]
+        : [];
     });
   }
 
@@ -125,9 +120,7 @@ export function createSignalScheduler(context: SampleContext, clock: Clock) {
       lastStarted = null;
     }
     return timings.filter(
-      timing =>
-        timing.durationMs > 0 &&
-        !(lastStarted && isRepeat(timing, lastStarted)),
+      timing => !(lastStarted && isRepeat(timing, lastStarted)),
     );
   }
 

@@ -1,10 +1,10 @@
 import {classifySamples} from '../../test/fakes/classifySamples';
 import {createFakeSampleContext} from '../../test/fakes/fakeSampleContext';
-import {createSignalBuffers, fitSignalDurationMs} from './signals';
+import {createToneBuffers, selectTone} from './signals';
 
 const SAMPLE_RATE = 48_000;
 const {context} = createFakeSampleContext();
-const buffers = createSignalBuffers({...context, sampleRate: SAMPLE_RATE});
+const buffers = createToneBuffers({...context, sampleRate: SAMPLE_RATE});
 
 function getPeakLevel(samples: Float32Array): number {
   return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
@@ -19,6 +19,8 @@ test.each([
   ['hold', 'signal', 1],
   ['rest', 'signal', 1],
   ['count_in', 'signal', 1],
+  ['short_walk_up', 'signal', 2],
+  ['short_shoot', 'signal', 1],
 ] as const)('%s is a %s of %i bursts', (signal, kind, burstCount) => {
   const samples = buffers[signal].getChannelData(0);
 
@@ -47,14 +49,14 @@ describe.each(Object.entries(buffers))('%s', (_signal, buffer) => {
 });
 
 test.each([
-  ['walk_up', 1500, 1000],
-  ['walk_up', 1000, 400],
-  ['walk_up', 550, 0],
-  ['shoot', 1000, 500],
-  ['collect', Infinity, 1600],
-  ['hold', 1000, 350],
-] as const)('%s, %d ms before another, lasts %d ms', (...values) => {
-  const [signal, intervalMs, expectedMs] = values;
+  ['walk_up', 1500, 'walk_up'],
+  ['walk_up', 1000, 'short_walk_up'],
+  ['walk_up', 800, undefined],
+  ['shoot', 1000, 'short_shoot'],
+  ['collect', Infinity, 'collect'],
+  ['hold', 1000, 'hold'],
+] as const)('%s, %d ms before another, has the tone %s', (...values) => {
+  const [signal, intervalMs, expectedTone] = values;
 
-  expect(fitSignalDurationMs(signal, intervalMs)).toBe(expectedMs);
+  expect(selectTone(signal, intervalMs)).toBe(expectedTone);
 });

@@ -1,6 +1,9 @@
 import type {SampleBuffer, SampleContext} from '../services';
 import type {Signal} from '../timer';
 
+/** A short tone replaces its signal when the next signal follows closely. */
+export type Tone = Signal | 'short_walk_up' | 'short_shoot';
+
 interface Pattern {
   burstCount: number;
   burstMs: number;
@@ -13,7 +16,7 @@ interface Pattern {
 
 // A phone speaker is loudest from 1 to 4 kHz. Each signal has its own pitch, so
 // that the bursts of two signals are not counted together.
-const PATTERNS: Record<Signal, Pattern> = {
+const PATTERNS: Record<Tone, Pattern> = {
   walk_up: {burstCount: 2, burstMs: 400, gapMs: 200, pitchHz: 1320},
   shoot: {burstCount: 1, burstMs: 800, gapMs: 0, pitchHz: 1760},
   collect: {burstCount: 3, burstMs: 400, gapMs: 200, pitchHz: 1050},
@@ -22,40 +25,44 @@ const PATTERNS: Record<Signal, Pattern> = {
   hold: {burstCount: 1, burstMs: 350, gapMs: 0, pitchHz: 1570},
   rest: {burstCount: 1, burstMs: 350, gapMs: 0, pitchHz: 660},
   count_in: {burstCount: 1, burstMs: 100, gapMs: 0, pitchHz: 880},
+  short_walk_up: {burstCount: 2, burstMs: 130, gapMs: 100, pitchHz: 1320},
+  short_shoot: {burstCount: 1, burstMs: 250, gapMs: 0, pitchHz: 1760},
+};
+
+const SHORT_TONES: Partial<Record<Signal, Tone>> = {
+  walk_up: 'short_walk_up',
+  shoot: 'short_shoot',
 };
 
 /** The signals that archers tell apart by counting bursts. */
 const COUNTED_SIGNALS: readonly Signal[] = ['walk_up', 'shoot', 'collect'];
 /** Well above `gapMs`, so that two bursts and then one do not count as three. */
 const SEPARATION_MS = 500;
-const MIN_AUDIBLE_MS = 100;
 
 /** Fades each burst in and out, which prevents clicks. */
 const RAMP_MS = 5;
 /** Scales the waveform's peak of 0.943 to just under full scale. */
 const GAIN = 1.04;
 
-export function getSignalDurationMs(signal: Signal): number {
-  const {burstCount, burstMs, gapMs} = PATTERNS[signal];
+export function getToneDurationMs(tone: Tone): number {
+  const {burstCount, burstMs, gapMs} = PATTERNS[tone];
   return burstCount * (burstMs + gapMs) - gapMs;
 }
 
 /**
- * How much of `signal` to play if another begins `intervalMs` after its onset.
- * A cut falls on the end of a burst where possible. 0 means none of it.
+ * The tone for `signal` if another begins `intervalMs` after its onset, or
+ * undefined if none fits. A part of a tone would be a wrong count: one burst of
+ * the walk-up signal means "shoot".
  */
-export function fitSignalDurationMs(
+export function selectTone(
   signal: Signal,
   intervalMs: number,
-): number {
-  const {burstCount, burstMs, gapMs} = PATTERNS[signal];
+): Tone | undefined {
   const availableMs =
     intervalMs - (COUNTED_SIGNALS.includes(signal) ? SEPARATION_MS : 0);
-  if (availableMs < burstMs) {
-    return availableMs < MIN_AUDIBLE_MS ? 0 : availableMs;
-  }
-  const fittingCount = Math.floor((availableMs + gapMs) / (burstMs + gapMs));
-  return Math.min(burstCount, fittingCount) * (burstMs + gapMs) - gapMs;
+  return [signal, SHORT_TONES[signal]].find(
+    tone => tone && getToneDurationMs(tone) <= availableMs,
+  );
 }
 
 function synthesizeBurst(pattern: Pattern, sampleRate: number): Float32Array {
@@ -89,11 +96,11 @@ function createBuffer(context: SampleContext, pattern: Pattern): SampleBuffer {
 }
 
 /** Mono buffers whose onset is at sample 0. */
-export function createSignalBuffers(context: SampleContext) {
+export function createToneBuffers(context: SampleContext) {
   return Object.fromEntries(
-    Object.entries(PATTERNS).map(([signal, pattern]) => [
-      signal,
+    Object.entries(PATTERNS).map(([tone, pattern]) => [
+      tone,
       createBuffer(context, pattern),
     ]),
-  ) as Record<Signal, SampleBuffer>;
+  ) as Record<Tone, SampleBuffer>;
 }
