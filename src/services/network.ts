@@ -48,6 +48,7 @@ export interface Network {
   /**
    * Routes new connections over Wi-Fi if `host` is on the Wi-Fi subnet. With
    * offline Wi-Fi and mobile data on, Android otherwise uses mobile data.
+   * Listening sockets are not affected.
    */
   bindToWifi(host: string): Promise<void>;
   unbindFromWifi(): void;

@@ -7,7 +7,6 @@ export interface SampleBuffer {
 export interface SampleSource {
   buffer: SampleBuffer | null;
   connect(destination: object): unknown;
-  disconnect(): void;
   start(whenSec: number): void;
   stop(whenSec: number): void;
 }
@@ -31,7 +30,9 @@ export interface AudioOutput {
   close(): Promise<void>;
   /**
    * Calls `listener` when the open context runs again after an interruption
-   * or a route change. Its `currentTime` may have stood still until then.
+   * or a route change. Its `currentTime` may have stood still until then, or
+   * restarted from 0. The phone adapter also calls `listener` just before it
+   * resumes, so that overdue sources can be stopped before they are rendered.
    */
   subscribeToRestart(listener: () => void): Unsubscribe;
 }

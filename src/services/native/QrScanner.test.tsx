@@ -3,33 +3,31 @@ import React from 'react';
 import {CameraQrScanner} from './QrScanner';
 
 jest.mock('react-native-camera-kit-no-google', () => {
-  const {createElement, lazy} = require('react');
+  const {createElement} = require('react');
   const {View} = require('react-native');
   return {
     CameraType: {Back: 'back'},
-    Camera: lazy(async () => ({
-      default: (props: object) =>
-        createElement(View, {...props, testID: 'camera'}),
-    })),
+    Camera: (props: object) =>
+      createElement(View, {...props, testID: 'camera'}),
   };
 });
 
-async function renderScanner() {
+function renderScanner() {
   const props = {onScan: jest.fn(), onError: jest.fn()};
   render(<CameraQrScanner {...props} />);
-  return {...props, camera: await screen.findByTestId('camera')};
+  return {...props, camera: screen.getByTestId('camera')};
 }
 
-test('a scanned code is reported as its text', async () => {
-  const {camera, onScan} = await renderScanner();
+test('a scanned code is reported as its text', () => {
+  const {camera, onScan} = renderScanner();
 
   fireEvent(camera, 'readCode', {nativeEvent: {codeStringValue: 'text'}});
 
   expect(onScan).toHaveBeenCalledWith('text');
 });
 
-test('a camera that fails to start is reported', async () => {
-  const {camera, onError} = await renderScanner();
+test('a camera that fails to start is reported', () => {
+  const {camera, onError} = renderScanner();
 
   fireEvent(camera, 'error', {nativeEvent: {errorMessage: 'In use'}});
 

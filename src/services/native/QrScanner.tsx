@@ -1,4 +1,4 @@
-import React, {Suspense} from 'react';
+import React from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
@@ -11,19 +11,16 @@ const CODE_FORMATS: CodeFormat[] = ['qr'];
 const SCAN_INTERVAL_MS = 300;
 
 export function CameraQrScanner({onScan, onError}: QrScannerProps) {
-  // The library exports Camera through React.lazy.
   return (
-    <Suspense>
-      <Camera
-        style={StyleSheet.absoluteFill}
-        cameraType={CameraType.Back}
-        resizeMode="cover"
-        scanBarcode
-        allowedBarcodeTypes={CODE_FORMATS}
-        scanThrottleDelay={SCAN_INTERVAL_MS}
-        onReadCode={event => onScan(event.nativeEvent.codeStringValue)}
-        onError={() => onError()}
-      />
-    </Suspense>
+    <Camera
+      style={StyleSheet.absoluteFill}
+      cameraType={CameraType.Back}
+      resizeMode="cover"
+      scanBarcode
+      allowedBarcodeTypes={CODE_FORMATS}
+      scanThrottleDelay={SCAN_INTERVAL_MS}
+      onReadCode={event => onScan(event.nativeEvent.codeStringValue)}
+      onError={() => onError()}
+    />
   );
 }

@@ -3,10 +3,28 @@ import {AudioManager} from 'react-native-audio-api';
 import {createAudioOutput} from './audio';
 
 const mockEventListeners = new Map<string, (event: object) => void>();
-const mockContext = {state: 'closed', resume: jest.fn(), close: jest.fn()};
+const mockResume = jest.fn();
+/** The context that was created last. */
+let mockContext = mockCreateContext(0);
+
+function mockCreateContext(sampleRate: number) {
+  return {
+    sampleRate,
+    state: 'suspended',
+    currentTime: 0,
+    async resume() {
+      await mockResume();
+      this.state = 'running';
+    },
+    async close() {
+      this.state = 'closed';
+    },
+  };
+}
+
 jest.mock('react-native-audio-api', () => ({
-  AudioContext: function () {
-    mockContext.state = 'suspended';
+  AudioContext: function ({sampleRate = 48_000} = {}) {
+    mockContext = mockCreateContext(sampleRate);
     return mockContext;
   },
   AudioManager: {
@@ -30,8 +48,8 @@ async function openOutput() {
   const audio = createAudioOutput();
   const notifiedStates: string[] = [];
   audio.subscribeToRestart(() => notifiedStates.push(mockContext.state));
-  await audio.open();
-  return {audio, notifiedStates};
+  const context = await audio.open();
+  return {audio, context, notifiedStates};
 }
 
 async function beginInterruption() {
@@ -44,8 +62,7 @@ beforeEach(() => {
   jest.clearAllTimers();
   jest.clearAllMocks();
   AppState.currentState = 'background';
-  mockContext.resume.mockImplementation(() => (mockContext.state = 'running'));
-  mockContext.close.mockImplementation(() => (mockContext.state = 'closed'));
+  mockResume.mockReset();
 });
 
 test('open gives a running context in a playback session', async () => {
@@ -60,7 +77,7 @@ test('open gives a running context in a playback session', async () => {
 });
 
 test('a context that cannot start is released, and open rejects', async () => {
-  mockContext.resume.mockRejectedValueOnce(new Error('Failed to resume'));
+  mockResume.mockRejectedValue(new Error('Failed to resume'));
 
   await expect(createAudioOutput().open()).rejects.toThrow('Failed to resume');
 
@@ -145,4 +162,44 @@ test('the end of an interruption leaves a closed output closed', async () => {
   await emitEvent('interruption', {type: 'ended'});
 
   expect(mockContext.state).toBe('closed');
+});
+
+test('a context that stops without an event is resumed', async () => {
+  await openOutput();
+  mockContext.state = 'suspended';
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(mockContext.state).toBe('running');
+});
+
+test('a context that cannot resume is replaced', async () => {
+  const {context} = await openOutput();
+  const failedContext = mockContext;
+  failedContext.state = 'suspended';
+  mockResume.mockRejectedValueOnce(new Error('Failed to resume'));
+
+  await jest.advanceTimersByTimeAsync(1000);
+  mockContext.currentTime = 7;
+
+  expect(failedContext.state).toBe('closed');
+  expect(mockContext.state).toBe('running');
+  expect(context.currentTime).toBe(7);
+});
+
+test('an app in the background leaves the session to a call', async () => {
+  await openOutput();
+
+  await beginInterruption();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(mockContext.state).toBe('suspended');
+});
+
+test('a closed output has no timer', async () => {
+  const {audio} = await openOutput();
+
+  await audio.close();
+
+  expect(jest.getTimerCount()).toBe(0);
 });

@@ -1,9 +1,10 @@
 import {AppState} from 'react-native';
 import {AudioContext, AudioManager} from 'react-native-audio-api';
-import type {AudioOutput} from '../sound';
+import type {AudioOutput, SampleContext} from '../sound';
 import {createTaskQueue} from './taskQueue';
 
-const RESUME_RETRY_DELAY_MS = 1000;
+/** The library raises no event when its output fails or cannot restart. */
+const STATE_CHECK_INTERVAL_MS = 1000;
 
 async function activateSession() {
   // "playback" sounds on a locked screen and with the silent switch on.
@@ -16,45 +17,77 @@ async function activateSession() {
   AudioManager.observeAudioInterruptions(true);
 }
 
+/** Delegates to the current context, so that a failed one can be replaced. */
+function createReplaceableContext() {
+  let context = new AudioContext();
+  const {sampleRate} = context;
+
+  const sampleContext: SampleContext = {
+    sampleRate,
+    get currentTime() {
+      return context.currentTime;
+    },
+    get destination() {
+      return context.destination;
+    },
+    createBuffer: (...dimensions) => context.createBuffer(...dimensions),
+    createBufferSource: () => context.createBufferSource(),
+  };
+
+  return {
+    sampleContext,
+    isRunning: () => context.state === 'running',
+    close: () => context.close(),
+    async resume() {
+      try {
+        await context.resume();
+      } catch {
+        // On Android the library reopens a lost stream once, and only after a
+        // disconnection. Otherwise that context can never resume.
+        await context.close();
+        context = new AudioContext({sampleRate});
+        await context.resume();
+      }
+    },
+  };
+}
+
 export function createAudioOutput(): AudioOutput {
   const enqueueTask = createTaskQueue();
   const restartListeners = new Set<() => void>();
-  let context: AudioContext | null = null;
+  let context: ReturnType<typeof createReplaceableContext> | null = null;
   let isInterrupted = false;
-  let retryTimerId: ReturnType<typeof setTimeout> | undefined;
+  let checkTimerId: ReturnType<typeof setInterval> | undefined;
 
   function notifyListeners() {
     restartListeners.forEach(listener => listener());
   }
 
   async function resumeContext() {
-    clearTimeout(retryTimerId);
     if (!context) {
       return;
     }
-    try {
-      if (isInterrupted || context.state !== 'running') {
-        // Sources that were due during the interruption are still scheduled.
-        // Listeners cancel them here, before any sample is rendered.
-        notifyListeners();
-        await activateSession();
-        await context.resume();
-        isInterrupted = false;
-      }
+    if (isInterrupted || !context.isRunning()) {
+      // Sources that were due during the interruption are still scheduled.
+      // Listeners cancel them here, before any sample is rendered.
       notifyListeners();
-    } catch {
-      // iOS refuses activation until a phone call has released the session.
-      retryTimerId = setTimeout(requestResume, RESUME_RETRY_DELAY_MS);
+      await activateSession();
+      await context.resume();
+      isInterrupted = false;
     }
+    notifyListeners();
   }
 
   function requestResume() {
-    void enqueueTask(resumeContext);
+    // iOS refuses activation until a phone call has released the session.
+    // `checkContext` tries again.
+    enqueueTask(resumeContext).catch(() => {});
   }
 
-  // A timer that is on screen must not stay silent behind a split-view app.
-  function resumeIfVisible() {
-    if (AppState.currentState === 'active' && context?.state === 'suspended') {
+  function checkContext() {
+    // A timer that is on screen must not stay silent behind a split-view app.
+    const isResumable = !isInterrupted || AppState.currentState === 'active';
+    if (isResumable && !context?.isRunning()) {
       requestResume();
     }
   }
@@ -63,7 +96,7 @@ export function createAudioOutput(): AudioOutput {
     const closingContext = context;
     context = null;
     isInterrupted = false;
-    clearTimeout(retryTimerId);
+    clearInterval(checkTimerId);
     await closingContext?.close();
     AudioManager.observeAudioInterruptions(false);
     // iOS refuses deactivation while speech is ending. The session is then
@@ -71,15 +104,16 @@ export function createAudioOutput(): AudioOutput {
     await AudioManager.setAudioSessionActivity(false).catch(() => {});
   }
 
-  async function openContext() {
+  async function openContext(): Promise<SampleContext> {
     if (context) {
-      return context;
+      return context.sampleContext;
     }
     try {
       await activateSession();
-      context = new AudioContext();
+      context = createReplaceableContext();
       await context.resume();
-      return context;
+      checkTimerId = setInterval(checkContext, STATE_CHECK_INTERVAL_MS);
+      return context.sampleContext;
     } catch (error) {
       await closeContext();
       throw error;
@@ -88,11 +122,8 @@ export function createAudioOutput(): AudioOutput {
 
   // `shouldResume` is advice for music players. Signals always resume.
   AudioManager.addSystemEventListener('interruption', ({type}) => {
-    if (type === 'began') {
-      isInterrupted = context !== null;
-      clearTimeout(retryTimerId);
-      retryTimerId = setTimeout(resumeIfVisible, RESUME_RETRY_DELAY_MS);
-    } else {
+    isInterrupted = type === 'began' && context !== null;
+    if (type === 'ended') {
       requestResume();
     }
   });

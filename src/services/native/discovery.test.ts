@@ -49,6 +49,7 @@ function getPublishedTxt() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllTimers();
   jest.clearAllMocks();
   RNZeroconf.registerService.mockResolvedValue({name: 'Renamed (2)'});
 });
@@ -89,6 +90,17 @@ test('a failed publication is tried again on a new network', async () => {
 
   expect(RNZeroconf.registerService).toHaveBeenCalledTimes(2);
   expect(RNZeroconf.unregisterService).not.toHaveBeenCalled();
+});
+
+test('a refused publication is tried again until it is withdrawn', async () => {
+  RNZeroconf.registerService.mockRejectedValue(new Error('Access denied'));
+  const unpublish = createFixture().discovery.publish(ADVERTISEMENT);
+
+  await jest.advanceTimersByTimeAsync(3000);
+  unpublish();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(RNZeroconf.registerService).toHaveBeenCalledTimes(2);
 });
 
 test('foregrounding replaces the publication', async () => {

@@ -11,6 +11,7 @@ import {BONJOUR_SERVICE} from './bonjourService';
 
 // A TXT entry holds 255 bytes, and a code point takes up to 4.
 const MAX_NAME_CODE_POINTS = 60;
+const PUBLISH_RETRY_DELAY_MS = 3000;
 
 interface Dependencies {
   appState: Pick<AppState, 'subscribe'>;
@@ -64,22 +65,41 @@ export function createDiscovery({appState, network}: Dependencies): Discovery {
   const publisher = new Zeroconf();
   let publicationCount = 0;
 
-  function startPublication(advertisement: Advertisement): Unsubscribe {
+  function publishService(advertisement: Advertisement) {
     // Peers cache a TXT record by service name, so a reused name could show
     // them an outdated code. They identify a display by `deviceId` instead.
     publicationCount += 1;
-    const publication = publisher.publishService({
+    return publisher.publishService({
       ...BONJOUR_SERVICE,
       name: `Linelight ${Date.now().toString(36)}-${publicationCount}`,
       port: advertisement.port,
       txt: createTxtRecord(advertisement),
     });
-    // Pairing by QR code or address still works after a failure.
-    const publishedService = publication.catch(() => null);
+  }
+
+  function startPublication(advertisement: Advertisement): Unsubscribe {
+    let isStopped = false;
+    let retryTimerId: ReturnType<typeof setTimeout> | undefined;
+    let publication: Promise<{name: string}>;
+
+    // iOS can refuse a publication while its local network prompt is still
+    // showing, and raises no event when the user then allows it.
+    function attemptPublication() {
+      publication = publishService(advertisement);
+      publication.catch(() => {
+        if (!isStopped) {
+          retryTimerId = setTimeout(attemptPublication, PUBLISH_RETRY_DELAY_MS);
+        }
+      });
+    }
+
+    attemptPublication();
     return () => {
+      isStopped = true;
+      clearTimeout(retryTimerId);
       // The published name differs from the requested one after a conflict.
-      publishedService
-        .then(service => service && publisher.unpublishService(service.name))
+      publication
+        .then(service => publisher.unpublishService(service.name))
         .catch(() => {});
     };
   }

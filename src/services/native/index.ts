@@ -13,9 +13,11 @@ import {createSpeech} from './speech';
 import {storage} from './storage';
 import {tcp} from './tcp';
 import {watch} from './watch';
+import {createWifiBinding} from './wifiBinding';
 
 export function createNativeServices(): Services {
-  const network = createNetwork();
+  const wifiBinding = createWifiBinding();
+  const network = createNetwork(wifiBinding);
   return {
     appState,
     audio: createAudioOutput(),
@@ -31,7 +33,10 @@ export function createNativeServices(): Services {
     random,
     speech: createSpeech(),
     storage,
-    tcp,
+    tcp: {
+      listen: (port, onConnection) =>
+        wifiBinding.runUnbound(() => tcp.listen(port, onConnection)),
+    },
     volume,
     watch,
   };

@@ -1,5 +1,7 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {createNetwork} from './network';
+import NativeLinelightDevice from './specs/NativeLinelightDevice';
+import {createWifiBinding} from './wifiBinding';
 
 const WIFI_STATE = {
   type: 'wifi',
@@ -18,7 +20,9 @@ jest.mock('@react-native-community/netinfo', () => {
   return jest.requireActual('@react-native-community/netinfo');
 });
 jest.mock('./specs/NativeLinelightDevice', () => ({
-  getLanAddresses: async () => [{address: '172.20.10.1', prefixLength: 28}],
+  getLanAddresses: jest.fn(async () => [
+    {address: '172.20.10.1', prefixLength: 28},
+  ]),
 }));
 
 const fetchMock = jest.fn(() => new Promise<Response>(() => {}));
@@ -26,7 +30,7 @@ const fetchMock = jest.fn(() => new Promise<Response>(() => {}));
 async function subscribeOnWifi() {
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue(WIFI_STATE);
   const listener = jest.fn();
-  createNetwork().subscribeToChange(listener);
+  createNetwork(createWifiBinding()).subscribeToChange(listener);
   await jest.advanceTimersByTimeAsync(0);
   return listener;
 }
@@ -67,13 +71,25 @@ test('losing Wi-Fi and regaining it are changes', async () => {
 });
 
 test('a hotspot host has a LAN address', async () => {
-  expect(await createNetwork().getLanAddresses()).toEqual([
+  expect(await createNetwork(createWifiBinding()).getLanAddresses()).toEqual([
+    {address: '172.20.10.1', prefixLength: 28},
+  ]);
+});
+
+test('a failed address query gives the previous addresses', async () => {
+  const network = createNetwork(createWifiBinding());
+  await network.getLanAddresses();
+  jest
+    .mocked(NativeLinelightDevice.getLanAddresses)
+    .mockRejectedValueOnce(new Error('No such device'));
+
+  expect(await network.getLanAddresses()).toEqual([
     {address: '172.20.10.1', prefixLength: 28},
   ]);
 });
 
 test('binding to Wi-Fi resolves without the Android module', async () => {
   await expect(
-    createNetwork().bindToWifi('192.168.1.5'),
+    createNetwork(createWifiBinding()).bindToWifi('192.168.1.5'),
   ).resolves.toBeUndefined();
 });

@@ -1,21 +1,28 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
-import type {Network} from '../network';
-import NativeLinelightAndroid from './specs/NativeLinelightAndroid';
+import type {LanAddress, Network} from '../network';
 import NativeLinelightDevice from './specs/NativeLinelightDevice';
+import type {WifiBinding} from './wifiBinding';
 
 function getConnectionKey({type, isConnected, details}: NetInfoState): string {
   const ipAddress = details && 'ipAddress' in details ? details.ipAddress : '';
   return `${type} ${isConnected} ${ipAddress}`;
 }
 
-export function createNetwork(): Network {
+export function createNetwork(wifiBinding: WifiBinding): Network {
   // This has to precede every other NetInfo call: by default the library
   // requests a Google URL every minute.
   NetInfo.configure({reachabilityShouldRun: () => false});
+  let lanAddresses: LanAddress[] = [];
 
   return {
     // NetInfo reports no address on a phone that hosts the hotspot.
-    getLanAddresses: () => NativeLinelightDevice.getLanAddresses(),
+    async getLanAddresses() {
+      // The query fails on Android if an interface disappears during it.
+      lanAddresses = await NativeLinelightDevice.getLanAddresses().catch(
+        () => lanAddresses,
+      );
+      return lanAddresses;
+    },
     subscribeToChange(listener) {
       // NetInfo also reports the initial state and each change of Wi-Fi signal
       // strength. Neither is a change of network.
@@ -29,8 +36,10 @@ export function createNetwork(): Network {
         }
       });
     },
-    bindToWifi: async host => NativeLinelightAndroid?.bindToWifi(host),
-    unbindFromWifi: () => NativeLinelightAndroid?.unbindFromWifi(),
+    bindToWifi: wifiBinding.setPeerHost,
+    unbindFromWifi: () => {
+      void wifiBinding.setPeerHost(null);
+    },
     openWebSocket: url => new WebSocket(url),
   };
 }

@@ -1,3 +1,4 @@
+import {AppState} from 'react-native';
 import {request} from 'react-native-permissions';
 import {permissions} from './permissions';
 
@@ -13,6 +14,10 @@ jest.mock(
       removeDeviceListeners() {}
     },
 );
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
 
 test.each([
   ['granted', 'granted'],
@@ -40,4 +45,17 @@ test('a failed local network probe is "unavailable"', async () => {
   mockCheckAccess.mockRejectedValue(new Error('-65555'));
 
   expect(await permissions.requestLocalNetwork()).toBe('unavailable');
+});
+
+test('a local network prompt that outlasts the probe is awaited', async () => {
+  jest.useFakeTimers();
+  AppState.currentState = 'inactive';
+  mockCheckAccess.mockResolvedValue('denied');
+  const status = permissions.requestLocalNetwork();
+  await jest.advanceTimersByTimeAsync(0);
+
+  mockCheckAccess.mockResolvedValue('granted');
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(await status).toBe('granted');
 });

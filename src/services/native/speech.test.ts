@@ -88,3 +88,17 @@ test('a phone without a speech engine has no voice', async () => {
 
   expect(await createSpeech().prepare('en-GB')).toBe(false);
 });
+
+test.each([
+  ['en-GB', 'eng-GBR'],
+  ['de-DE', 'deu-DEU'],
+  ['fr-FR', 'fra-FRA'],
+  ['es-ES', 'spa'],
+  ['it-IT', 'ita-ITA'],
+  ['nl-NL', 'nld-NLD'],
+  ['ko-KR', 'kor-KOR'],
+])('%s finds a voice that is reported as %s', async (tag, language) => {
+  installVoices({id: 'voice', language});
+
+  expect(await createSpeech().prepare(tag)).toBe(true);
+});

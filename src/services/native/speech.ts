@@ -1,8 +1,20 @@
 import Tts, {type Voice} from '@iternio/react-native-tts';
 import type {Speech} from '../sound';
 
-function getPrimarySubtag(language: string): string | undefined {
-  return language.split('-')[0];
+/** Some Android speech engines report a language by its ISO 639-2 code. */
+const SUBTAGS_BY_ISO_639_2: Record<string, string> = {
+  deu: 'de',
+  eng: 'en',
+  fra: 'fr',
+  ita: 'it',
+  kor: 'ko',
+  nld: 'nl',
+  spa: 'es',
+};
+
+function getPrimarySubtag(language: string): string {
+  const [subtag = ''] = language.split(/[-_]/);
+  return SUBTAGS_BY_ISO_639_2[subtag] ?? subtag;
 }
 
 async function findOfflineVoice(language: string): Promise<Voice | undefined> {

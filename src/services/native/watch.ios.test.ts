@@ -64,3 +64,16 @@ test.each([
 
   expect(listener).toHaveBeenLastCalledWith(expectedStatus);
 });
+
+test('a message shows a watch that no event announced', async () => {
+  const listener = jest.fn();
+  mockSession = {isPaired: false, isInstalled: false, isReachable: false};
+  watch.subscribeToStatus(listener);
+  await jest.advanceTimersByTimeAsync(0);
+
+  mockSession = {isPaired: true, isInstalled: true, isReachable: true};
+  mockListeners.get('message')?.({payload: '{}'}, null);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).toHaveBeenLastCalledWith('connected');
+});

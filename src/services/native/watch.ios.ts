@@ -36,6 +36,9 @@ export const watch: WatchLink = {
       watchEvents.addListener('reachability', listener),
       watchEvents.addListener('paired', listener),
       watchEvents.addListener('installed', listener),
+      // The library raises no event when its session finishes activating, and
+      // a query before that finds no watch.
+      watchEvents.addListener('message', listener),
     ];
     return () => unsubscribes.forEach(unsubscribe => unsubscribe());
   }),
