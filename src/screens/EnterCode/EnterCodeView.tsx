@@ -71,6 +71,8 @@ export function EnterCodeView({
             hint="Like 192.168.1.23:8420"
             value={values.address}
             error={errors.address}
+            // Any larger, and an address does not fit a small phone.
+            maxFontSizeMultiplier={1.4}
             autoCapitalize="none"
             autoComplete="off"
             keyboardType={ADDRESS_KEYBOARD}

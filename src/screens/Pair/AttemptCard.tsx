@@ -15,6 +15,7 @@ import {useAppSelector} from '../../hooks';
 import {formatAddress} from '../../network';
 import {getOpponent} from '../../timer';
 import {NO_NETWORK_STATE} from './SearchState';
+import {styles} from './styles';
 import {
   useReturnToController,
   type PairingAttempt,
@@ -109,7 +110,7 @@ export function AttemptCard(props: AttemptCardProps) {
   const state = useAttemptState(attempt);
   useAnnouncement(state.title);
   return (
-    <Card>
+    <Card style={styles.attempt}>
       <EmptyState {...state}>
         {attempt.failure && <RecoveryButtons {...props} />}
         <Button

@@ -61,10 +61,8 @@ export function PairContainer({navigation}: ScreenProps<'Pair'>) {
     <PairingScreen
       // Resets the scroll position, so that the attempt's card starts in view.
       key={attempt ? 'attempt' : 'list'}
-      title={isAddingDisplay ? 'Add a display' : 'Pair with a display'}
-      maxWidth={
-        hasTwoColumns && !attempt ? sizes.wideContentMaxWidth : undefined
-      }>
+      title={isAddingDisplay ? 'Add a display' : 'Pair a display'}
+      maxWidth={hasTwoColumns ? sizes.wideContentMaxWidth : undefined}>
       {attempt ? (
         <AttemptCard
           attempt={attempt}

@@ -40,9 +40,11 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
     }
   }
 
+  // Each state has its own key, so that it starts scrolled to the top.
+  const screenProps = {title: 'Scan QR', maxWidth: sizes.wideContentMaxWidth};
   if (attempt) {
     return (
-      <PairingScreen title="Scan QR">
+      <PairingScreen key="attempt" {...screenProps}>
         <AttemptCard
           attempt={attempt}
           dismissLabel="Scan again"
@@ -63,7 +65,7 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
       />
     );
     return (
-      <PairingScreen title="Scan QR">
+      <PairingScreen key="form" {...screenProps}>
         <ManualEntry pairRole={pairRole} explanation={explanation} />
       </PairingScreen>
     );
@@ -73,7 +75,7 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
     <QrScanner onScan={handleScan} onError={() => setHasCameraFailed(true)} />
   );
   return (
-    <PairingScreen title="Scan QR" maxWidth={sizes.wideContentMaxWidth}>
+    <PairingScreen key="camera" {...screenProps}>
       <ScanQrView
         camera={camera}
         hasForeignCode={foreignScanCount > 0}

@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   viewfinder: {position: 'absolute', inset: spacing.xl, pointerEvents: 'none'},
-  sideColumn: {flex: 1},
+  sideColumn: {width: '42%'},
   warning: {
     position: 'absolute',
     left: spacing.sm,
