@@ -63,20 +63,9 @@ export function createTimerActions(context: CoreContext) {
     pairingCount += 1;
     if (getTimerState().role) {
       activeRole?.cancelPairing?.();
-    } else if (activeRole) {
+    } else {
       releaseRole();
     }
-  }
-
-  /** Keeps only the hosts that the app may connect to, and routes to them. */
-  async function prepareTarget(target: PairingTarget) {
-    const lanAddresses = await services.network.getLanAddresses();
-    const hosts = selectLocalHosts(target.hosts, lanAddresses);
-    if (hosts[0] === undefined) {
-      return null;
-    }
-    await services.network.bindToWifi(hosts[0]);
-    return {...target, hosts};
   }
 
   async function pair(
@@ -85,19 +74,24 @@ export function createTimerActions(context: CoreContext) {
   ): Promise<PairFailure | null> {
     cancelPairing();
     const pairingIndex = pairingCount;
-    const localTarget = await prepareTarget(target);
-    if (pairingIndex !== pairingCount) {
-      return 'cancelled';
-    }
-    if (!localTarget) {
+    const isCancelled = () => pairingIndex !== pairingCount;
+    const lanAddresses = await services.network.getLanAddresses();
+    const hosts = selectLocalHosts(target.hosts, lanAddresses);
+    if (hosts[0] === undefined) {
       return 'not local';
+    }
+    if (!isCancelled()) {
+      await services.network.bindToWifi(hosts[0]);
+    }
+    if (isCancelled()) {
+      return 'cancelled';
     }
     activeRole ??=
       pairRole === 'director'
         ? openControllerRole(context, null, [])
         : openArenaRole(context, pairRole);
-    const failure = (await activeRole.addDisplay?.(localTarget)) ?? null;
-    if (pairingIndex !== pairingCount) {
+    const failure = (await activeRole.addDisplay?.({...target, hosts})) ?? null;
+    if (isCancelled()) {
       return 'cancelled';
     }
     if (failure) {
@@ -129,7 +123,10 @@ export function createTimerActions(context: CoreContext) {
       const {role, session, displays} = saved;
       releaseRole();
       clock.setOffsetMs(saved.clockOffsetMs);
-      displays.forEach(({target}) => prepareTarget(target));
+      const host = displays[0]?.target.hosts[0];
+      if (host) {
+        void services.network.bindToWifi(host);
+      }
       activeRole =
         role === 'controller'
           ? openControllerRole(context, session, displays)
