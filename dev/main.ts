@@ -18,12 +18,15 @@ async function loadFonts(): Promise<void> {
 }
 
 async function startPreview(): Promise<void> {
-  const isDevice = new URLSearchParams(location.search).has('device');
-  const [{renderPage}] = await Promise.all([
-    isDevice ? import('./device/devicePage') : import('./workbench/Workbench'),
-    loadFonts(),
-  ]);
-  renderPage(createRoot(document.getElementById('root') as HTMLElement));
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  await loadFonts();
+  if (new URLSearchParams(location.search).has('device')) {
+    const {renderDevice} = await import('./device/devicePage');
+    renderDevice(root);
+  } else {
+    const {renderWorkbench} = await import('./workbench/Workbench');
+    renderWorkbench(root);
+  }
 }
 
 void startPreview();

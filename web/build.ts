@@ -13,8 +13,8 @@ const HTML_PATH = 'build/page/index.html';
 const MODULE_PATH = 'src/network/server/generated/pageHtml.ts';
 const MAX_PAGE_BYTES = 150_000;
 
-// Chromium 69 is the browser of TVs from 2020.
-const BROWSER_TARGETS = ['chrome69', 'firefox78', 'safari14.1'];
+// The oldest with every built-in that the shared code uses. TVs from 2021 qualify.
+const BROWSER_TARGETS = ['chrome73', 'firefox78', 'safari14.1'];
 
 // A character outside a subset is drawn in the system's font.
 const CLOCK_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZs0123456789 :/-';

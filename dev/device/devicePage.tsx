@@ -15,7 +15,7 @@ function simulateInsets(insets: string): void {
   document.body.style.setProperty('--insets', padding);
 }
 
-export function renderPage(root: Root): void {
+export function renderDevice(root: Root): void {
   const options = parseDeviceOptions(location.search);
   const {services, handle} = createStandIns(options);
   window.linelight = handle;

@@ -32,19 +32,9 @@ export function createSoundRecorder(clock: Clock) {
       return clock.getNowMs() + delaySec * 1000;
     }
 
-    function cancelIfNotStarted(stopMs: number): void {
-      if (sound && stopMs < sound.startMs) {
-        scheduledSounds.delete(sound);
-      }
-    }
-
     return {
       buffer: null,
       connect: destination => source.connect(destination),
-      disconnect() {
-        cancelIfNotStarted(clock.getNowMs());
-        source.disconnect();
-      },
       start(whenSec) {
         source.buffer = this.buffer;
         source.start(whenSec);
@@ -58,7 +48,9 @@ export function createSoundRecorder(clock: Clock) {
         }
       },
       stop(whenSec) {
-        cancelIfNotStarted(getClockTimeMs(whenSec));
+        if (sound && getClockTimeMs(whenSec) < sound.startMs) {
+          scheduledSounds.delete(sound);
+        }
         source.stop(whenSec);
       },
     };

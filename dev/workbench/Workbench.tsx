@@ -41,6 +41,6 @@ function Workbench() {
   );
 }
 
-export function renderPage(root: Root): void {
+export function renderWorkbench(root: Root): void {
   root.render(<Workbench />);
 }

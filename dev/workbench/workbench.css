@@ -135,6 +135,7 @@ body:has(.workbench) {
   --width: 390px;
   --height: 844px;
   grid-area: bezel;
+  align-self: start;
   width: calc(var(--width) * var(--scale));
   height: calc(var(--height) * var(--scale));
   overflow: clip;

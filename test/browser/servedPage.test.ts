@@ -73,6 +73,19 @@ describe('joining', () => {
     await waitForValue(() => page.textContent('#code-error'), expectedMessage);
   });
 
+  test('a browser that lacks a required API says that it is too old', async () => {
+    const {phone, page} = await startPhone();
+    await page.addInitScript('delete window.ResizeObserver');
+    // The error is expected, so it must not be reported as uncaught.
+    await page.addInitScript(
+      "addEventListener('error', event => event.preventDefault())",
+    );
+
+    await page.goto(phone.url);
+
+    expect(await page.textContent('#code-error')).toContain('too old');
+  });
+
   test('device and format names stay text', async () => {
     const format = {...INDOOR, name: '<b id=injected>Club</b>'};
     const {page} = await startLinkedPage(format, '<img id=injected src=x>');

@@ -41,8 +41,9 @@ export function createDialog(sendCommand: (command: Command) => void) {
     container.className = message ? 'is-grid' : 'is-list';
     replaceChildren(container, choices.map(createChoiceButton));
     dialog.hidden = false;
+    dialog.scrollTop = 0;
     // A second press of Enter must not confirm.
-    cancelButton.focus();
+    cancelButton.focus({preventScroll: true});
   }
 
   cancelButton.onclick = close;

@@ -8,6 +8,13 @@ const STATUS_LABELS: Record<LinkState['status'], string> = {
   lost: 'Lost',
 };
 
+const LOSS_MESSAGES = {
+  ...LINK_FAILURE_MESSAGES,
+  // The code was right when the page linked, so the app has restarted since.
+  'Wrong code':
+    'The phone has a new code. Choose Show pairing there to see it.',
+};
+
 /** Shows the connection badge, the arena remotes and the reason for a loss. */
 export function showLinkStatus({status, failure, peers}: LinkState): void {
   getElement('badge').className = `badge is-${status}`;
@@ -21,8 +28,6 @@ export function showLinkStatus({status, failure, peers}: LinkState): void {
   remotes.textContent = `Remote ${sides.sort().join(' and ')}`;
 
   getElement('lost').hidden = failure === null;
-  getElement('lost-reason').textContent =
-    failure && LINK_FAILURE_MESSAGES[failure];
-  // The phone has a new code after a restart, so the old one cannot succeed.
+  getElement('lost-reason').textContent = failure && LOSS_MESSAGES[failure];
   getElement('reconnect').hidden = failure === 'Wrong code';
 }

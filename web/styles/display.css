@@ -279,7 +279,7 @@
 
 @media (orientation: portrait) {
   .single {
-    grid-template: 'heading' 14% 'stage' 65% 'rail' 21% / 100%;
+    grid-template: 'heading' 13vh 'stage' 1fr 'rail' 20vh / 100%;
   }
 
   /* One digit is no taller than two, so the count does not jump at 9. */
@@ -289,7 +289,7 @@
 
   /* The right side holds the connection badge. */
   .heading {
-    padding: 4vh 44vw 4vh 6vw;
+    padding: 3.5vh 44vw 3.5vh 6vw;
   }
 
   .rail {

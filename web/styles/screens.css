@@ -133,7 +133,7 @@
 
 @media (orientation: portrait) {
   #badges {
-    top: 7%;
+    top: 6.5vh;
     right: 6vw;
     transform: translateY(-50%);
   }
