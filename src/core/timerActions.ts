@@ -54,6 +54,14 @@ export function createTimerActions(context: CoreContext) {
     clock.setOffsetMs(0);
   }
 
+  /** Not awaited: a link that has been paired before retries by itself. */
+  function bindToTarget(target: PairingTarget | undefined) {
+    const host = target?.hosts[0];
+    if (host) {
+      void services.network.bindToWifi(host);
+    }
+  }
+
   function showPairing() {
     activeRole?.openHosting?.().unblockClients();
     store.dispatch(pairingVisibilityChanged(true));
@@ -123,10 +131,7 @@ export function createTimerActions(context: CoreContext) {
       const {role, session, displays} = saved;
       releaseRole();
       clock.setOffsetMs(saved.clockOffsetMs);
-      const host = displays[0]?.target.hosts[0];
-      if (host) {
-        void services.network.bindToWifi(host);
-      }
+      bindToTarget(displays[0]?.target);
       activeRole =
         role === 'controller'
           ? openControllerRole(context, session, displays)
@@ -195,6 +200,7 @@ export function createTimerActions(context: CoreContext) {
     },
 
     reconnectDisplay(deviceId: string, target?: PairingTarget) {
+      bindToTarget(target);
       activeRole?.reconnect?.(deviceId, target);
     },
   };

@@ -4,6 +4,5 @@ export {
   RuntimeContext,
   useActions,
   useAppSelector,
-  useRuntime,
   useServices,
 } from './useRuntime';

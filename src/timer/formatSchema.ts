@@ -49,7 +49,7 @@ export const nameSchema = string()
   );
 
 /** Accepts a number, or text as people type one. */
-export function createNumberSchema({min, max}: {min: number; max: number}) {
+function createNumberSchema({min, max}: {min: number; max: number}) {
   const rangeMessage = `Enter a number from ${min} to ${max}`;
   return number()
     .transform((_, input) =>

@@ -8,9 +8,9 @@ import {getRemainingMs, isRunning} from './session';
 import type {Session, SessionState, Transition} from './session';
 
 /** Long enough to absorb a double tap, or a tap just as time runs out. */
-export const GUARD_MS = 2000;
+const GUARD_MS = 2000;
 
-export const LAST_SECOND_MS = 1000;
+const LAST_SECOND_MS = 1000;
 
 export function enterPhase(
   session: Session,

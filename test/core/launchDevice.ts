@@ -10,7 +10,7 @@ import type {FakeLan} from '../fakes/fakeLan';
 
 // Runs the app without its screens. Importing this module enables fake timers.
 
-export const INDOOR = BUILT_IN_FORMATS.individual_indoor;
+const INDOOR = BUILT_IN_FORMATS.individual_indoor;
 
 const SETTLE_SEC = 0.05;
 

@@ -64,14 +64,14 @@ test('a volume of zero is noticed before the end starts', async () => {
   expect(phone.getState().system.isMuted).toBe(true);
 });
 
-test('a volume of zero does not matter in silent mode', async () => {
+test('a volume of zero is noticed in silent mode, where an emergency sounds', async () => {
   const phone = await launchSimpleMode();
   phone.updateSettings({soundMode: 'silent'});
 
   phone.device.system.volumeLevel = 0;
   await advanceSeconds(2);
 
-  expect(phone.getState().system.isMuted).toBe(false);
+  expect(phone.getState().system.isMuted).toBe(true);
 });
 
 test('an arena remote vibrates when its own turn arrives', async () => {

@@ -119,9 +119,9 @@ describe('the audio recording', () => {
     expect(device.audio.getSignals()).toEqual([2, 'halt']);
   });
 
-  test('omits a source that was disconnected before its start', async () => {
+  test('omits a source that was stopped before its start', async () => {
     const {device, context} = await openAudio();
-    scheduleSound(context, 1, getTwoBursts).disconnect();
+    scheduleSound(context, 1, getTwoBursts).stop(0);
 
     jest.advanceTimersByTime(5000);
 

@@ -7,7 +7,7 @@ import {
   TEXT_FRAME,
 } from '../fakes/webSocketWire';
 
-export const SOCKET_TARGET = '/socket.io/?EIO=4&transport=websocket';
+const SOCKET_TARGET = '/socket.io/?EIO=4&transport=websocket';
 export const UPGRADE_REQUEST = encodeUpgradeRequest('127.0.0.1', SOCKET_TARGET);
 
 const ENGINE_PING = '2';

@@ -46,10 +46,8 @@ function startVoiceEffect({services, store}: CoreContext): Unsubscribe {
   );
 }
 
+/** In silent mode too, since an emergency sounds there. */
 function startVolumeEffect({services, store}: CoreContext): Unsubscribe {
-  const selectIsAudible = (state: RootState) =>
-    selectIsSoundingRole(state) && state.settings.soundMode !== 'silent';
-
   function setMuted(isMuted: boolean) {
     if (isMuted !== store.getState().system.isMuted) {
       store.dispatch(systemChanged({isMuted}));
@@ -58,10 +56,10 @@ function startVolumeEffect({services, store}: CoreContext): Unsubscribe {
 
   async function checkVolume() {
     const level = await services.volume.getLevel();
-    setMuted(level === 0 && selectIsAudible(store.getState()));
+    setMuted(level === 0 && selectIsSoundingRole(store.getState()));
   }
 
-  return runWhileSelected(store, selectIsAudible, () =>
+  return runWhileSelected(store, selectIsSoundingRole, () =>
     combineSubscriptions(
       startPolling(services.clock, VOLUME_POLL_INTERVAL_MS, checkVolume),
       () => setMuted(false),
