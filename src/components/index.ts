@@ -5,6 +5,7 @@ export {ListRow} from './content/ListRow';
 export {Logo} from './content/Logo';
 export {Notice} from './content/Notice';
 export {StatusPill} from './content/StatusPill';
+export {TextScaleLimit} from './content/TextScaleLimit';
 export {useAnnouncement} from './content/useAnnouncement';
 export {Button} from './controls/Button';
 export {IconButton} from './controls/IconButton';

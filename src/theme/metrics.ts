@@ -20,6 +20,7 @@ export const sizes = {
 
 export const shadows = {
   card: {boxShadow: '0 4px 14px rgba(11, 31, 63, 0.07)'},
+  outlineOnDark: {boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.3)'},
   floating: {boxShadow: '0 8px 28px rgba(7, 16, 31, 0.24)'},
 } as const;
 

@@ -14,6 +14,7 @@ export const fonts = {
 
 export const typography = {
   hero: {fontFamily: fonts.semiBold, fontSize: 28, lineHeight: 38},
+  action: {fontFamily: fonts.bold, fontSize: 30, lineHeight: 40},
   title: {fontFamily: fonts.semiBold, fontSize: 20, lineHeight: 28},
   heading: {fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 24},
   label: {fontFamily: fonts.medium, fontSize: 16, lineHeight: 24},

@@ -1,5 +1,7 @@
+import {useContext} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {colors, typography, type TextVariant} from '../../theme';
+import {TextScaleLimit} from './TextScaleLimit';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -12,12 +14,17 @@ export function AppText({
   variant = 'body',
   color = variant === 'caption' ? colors.textSecondary : colors.text,
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps) {
+  const scaleLimit = useContext(TextScaleLimit);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ?? Infinity,
+        scaleLimit,
+      )}
       {...textProps}
       style={[
         styles.text,

@@ -73,7 +73,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={text} />
       ) : (
-        Icon && <Icon size={sizes.iconSmall} color={text} />
+        Icon && <Icon size={sizes.iconSmall} color={text} style={styles.icon} />
       )}
       <AppText variant="heading" color={text} isCentered style={styles.label}>
         {label}
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: sizes.control / 2,
     borderWidth: 1,
   },
+  icon: {flexShrink: 0},
   label: {flexShrink: 1},
 });

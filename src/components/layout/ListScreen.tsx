@@ -1,9 +1,11 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../theme';
+import {CoveredTimerContext} from '../timer/CoveredTimerContext';
 import {ScreenBody} from './ScreenBody';
 import {ScreenColumn} from './ScreenColumn';
+import {ScreenFooter} from './ScreenFooter';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
@@ -19,13 +21,17 @@ export function ListScreen<Item extends {id: string}>({
   ...frameProps
 }: ListScreenProps<Item>) {
   const insets = useSafeAreaInsets();
+  const isTimerCovered = useContext(CoveredTimerContext) !== null;
+  const footerPadding = {paddingBottom: Math.max(insets.bottom, spacing.md)};
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
         data={items}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{paddingBottom: insets.bottom}}
+        contentContainerStyle={
+          !isTimerCovered && {paddingBottom: insets.bottom}
+        }
         ListHeaderComponent={
           <ScreenBody style={styles.header}>{children}</ScreenBody>
         }
@@ -35,11 +41,17 @@ export function ListScreen<Item extends {id: string}>({
           </View>
         )}
       />
+      {isTimerCovered && (
+        <ScreenColumn style={[styles.footer, footerPadding]}>
+          <ScreenFooter />
+        </ScreenColumn>
+      )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   header: {paddingBottom: spacing.md},
+  footer: {paddingTop: spacing.sm},
   item: {paddingBottom: spacing.md, backgroundColor: colors.background},
 });

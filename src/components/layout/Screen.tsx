@@ -1,9 +1,11 @@
-import {useState, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
+import {CoveredTimerContext} from '../timer/CoveredTimerContext';
 import {ScreenBody} from './ScreenBody';
 import {ScreenColumn} from './ScreenColumn';
+import {ScreenFooter} from './ScreenFooter';
 import {ScreenFrame, type ScreenFrameProps} from './ScreenFrame';
 import {useKeyboardVisibility} from './useKeyboardVisibility';
 
@@ -32,9 +34,13 @@ export function Screen({
   const isKeyboardVisible = useKeyboardVisibility();
   const [heroHeight, setHeroHeight] = useState(0);
 
+  const isTimerCovered = useContext(CoveredTimerContext) !== null;
+  const footerContent = (footer || isTimerCovered) && (
+    <ScreenFooter>{footer}</ScreenFooter>
+  );
   const isFooterInline =
     isKeyboardVisible && height < MIN_HEIGHT_FOR_FOOTER_WITH_KEYBOARD;
-  const hasFixedFooter = Boolean(footer) && !isFooterInline;
+  const hasFixedFooter = Boolean(footerContent) && !isFooterInline;
   const bottomPadding = {
     paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.md),
   };
@@ -45,7 +51,7 @@ export function Screen({
         hasFixedFooter ? styles.aboveFooter : bottomPadding,
       ]}>
       {children}
-      {isFooterInline && footer}
+      {isFooterInline && footerContent}
     </ScreenBody>
   );
 
@@ -70,7 +76,7 @@ export function Screen({
       )}
       {hasFixedFooter && (
         <ScreenColumn style={[styles.footer, bottomPadding]}>
-          {footer}
+          {footerContent}
         </ScreenColumn>
       )}
     </ScreenFrame>
@@ -81,5 +87,5 @@ const styles = StyleSheet.create({
   growing: {flexGrow: 1},
   filling: {flex: 1},
   aboveFooter: {paddingBottom: spacing.xs},
-  footer: {gap: spacing.sm, paddingTop: spacing.sm},
+  footer: {paddingTop: spacing.sm},
 });

@@ -1,12 +1,18 @@
 import type {ReactNode} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from '../../theme';
 import {AppText} from '../content/AppText';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {IconButton} from '../controls/IconButton';
 import {ChevronLeftIcon} from '../icons';
 import {GradientBackground} from './GradientBackground';
 import {ScreenColumn} from './ScreenColumn';
+
+const MAX_TITLE_SCALE = 1.2;
+const TITLE_CHARACTER_WIDTH = 11;
+/** The margins, and a button with its gap at each end. */
+const CHROME_WIDTH = 144;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +33,13 @@ export function ScreenHeader({
   gradientOverhang,
 }: ScreenHeaderProps & {gradientOverhang: number}) {
   const insets = useSafeAreaInsets();
+  const {width, fontScale} = useWindowDimensions();
+  const titleWidth =
+    title.length * TITLE_CHARACTER_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE);
+  // Two smaller lines are as tall as the buttons, so nothing below them moves.
+  const isTitleLong =
+    Boolean(action) &&
+    titleWidth > width - insets.left - insets.right - CHROME_WIDTH;
   return (
     <View style={{paddingTop: Math.max(insets.top, spacing.xs)}}>
       <StatusBar barStyle="light-content" />
@@ -48,12 +61,16 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           color={colors.textOnDark}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={[styles.title, leading ? styles.brandTitle : null]}>
+          numberOfLines={isTitleLong ? 2 : 1}
+          maxFontSizeMultiplier={isTitleLong ? 1 : MAX_TITLE_SCALE}
+          style={[
+            styles.title,
+            isTitleLong && styles.longTitle,
+            leading ? styles.brandTitle : null,
+          ]}>
           {title}
         </AppText>
-        {action}
+        <TextScaleLimit value={1}>{action}</TextScaleLimit>
       </ScreenColumn>
     </View>
   );
@@ -76,5 +93,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   title: {flex: 1},
+  longTitle: {fontSize: 16, lineHeight: 22},
   brandTitle: {fontSize: 26, lineHeight: 36},
 });

@@ -1,10 +1,13 @@
-import type {ReactNode} from 'react';
+import {useContext, useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, spacing} from '../../theme';
 import {AppText} from '../content/AppText';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {IconButton} from '../controls/IconButton';
 import {XIcon} from '../icons';
+import {CoveredTimerContext} from '../timer/CoveredTimerContext';
+import {EmergencyButton} from '../timer/EmergencyButton';
 import {OverlayLayer} from './OverlayProvider';
 import {Panel} from './Panel';
 
@@ -29,6 +32,8 @@ export function Sheet({
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const coveredTimer = useContext(CoveredTimerContext);
+  const scrollView = useRef<ScrollView>(null);
   if (!isVisible) {
     return null;
   }
@@ -52,12 +57,25 @@ export function Sheet({
           </AppText>
           <IconButton icon={XIcon} label="Close" onPress={onClose} />
         </View>
+        {/* The scroll bar shows that there is more below the last visible row. */}
         <ScrollView
+          ref={scrollView}
+          persistentScrollbar
+          onContentSizeChange={() =>
+            scrollView.current?.flashScrollIndicators()
+          }
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled">
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {(footer || coveredTimer) && (
+          <View style={styles.footer}>
+            <TextScaleLimit value={1.4}>{footer}</TextScaleLimit>
+            {coveredTimer && (
+              <EmergencyButton onPress={coveredTimer.raiseEmergency} />
+            )}
+          </View>
+        )}
       </Panel>
     </OverlayLayer>
   );

@@ -16,6 +16,7 @@ import {
 } from '../../theme';
 import {AppText} from '../content/AppText';
 import {TONE_ICONS} from '../content/Notice';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {useReducedMotion} from '../useReducedMotion';
 
 const VISIBILITY_TIME_MS = 4000;
@@ -63,8 +64,10 @@ function ToastCard({tone, title, message}: ToastMessage) {
       <View style={[styles.edge, {backgroundColor: edge}]} />
       <Icon size={sizes.icon} color={text} />
       <View style={styles.text}>
-        <AppText variant="subheading">{title}</AppText>
-        {message ? <AppText variant="caption">{message}</AppText> : null}
+        <TextScaleLimit value={1.5}>
+          <AppText variant="subheading">{title}</AppText>
+          {message ? <AppText variant="caption">{message}</AppText> : null}
+        </TextScaleLimit>
       </View>
     </Pressable>
   );

@@ -1,7 +1,9 @@
+import {useContext} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, sizes, spacing, type Tone} from '../../theme';
 import {AppText} from '../content/AppText';
 import {StatusPill} from '../content/StatusPill';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {Button} from '../controls/Button';
 import {IconButton} from '../controls/IconButton';
 import {RefreshCwIcon, XIcon, type IconComponent} from '../icons';
@@ -36,7 +38,9 @@ export function DeviceRow({
   onRemove,
   onReconnect,
 }: DeviceRowProps) {
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const {fontScale} = useWindowDimensions();
+  const flexBasis =
+    MIN_TEXT_WIDTH * Math.min(fontScale, useContext(TextScaleLimit));
   return (
     <View style={isNested && styles.nested}>
       <View style={styles.row}>

@@ -11,7 +11,7 @@ import {AppText} from '../content/AppText';
 const SIZES = {
   small: {label: 'heading', caption: 'badge', maxMultiplier: 1},
   medium: {label: 'title', caption: 'caption', maxMultiplier: 1.3},
-  large: {label: 'hero', caption: 'body', maxMultiplier: 1.1},
+  large: {label: 'action', caption: 'body', maxMultiplier: 1},
 } as const;
 
 const DISABLED_COLORS = {

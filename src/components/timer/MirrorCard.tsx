@@ -1,12 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {PHASE_COLORS, radii, spacing} from '../../theme';
+import {PHASE_COLORS, radii, shadows, spacing} from '../../theme';
 import type {SideView, TimerView} from '../../timer';
 import {AppText} from '../content/AppText';
-import type {Size} from './clockFont';
+import {wrapCaption, type Size} from './clockFont';
 import {ClockText} from './ClockText';
 import {CountdownClock} from './CountdownClock';
 
 const PADDING = 20;
+const LARGE_CARD_HEIGHT = 280;
 const PROGRESS_LINE_HEIGHT = 28;
 
 /** One side's clock, under its letter and its word. */
@@ -61,7 +62,15 @@ function SingleClock({view, width, height}: {view: TimerView} & Size) {
       {!view.isEmergency && (
         <View style={[styles.labels, {width: label.width, gap: height / 22}]}>
           {countdown && <ClockText {...label} {...word} />}
-          {countdown && <ClockText {...label} text={caption} />}
+          {countdown &&
+            wrapCaption(caption).map(line => (
+              <ClockText
+                {...label}
+                key={line}
+                text={line}
+                height={height * 0.09}
+              />
+            ))}
           {view.isUpcoming && !countdown && (
             <ClockText {...label} text="NEXT" />
           )}
@@ -72,7 +81,7 @@ function SingleClock({view, width, height}: {view: TimerView} & Size) {
             testID="detail-label"
           />
           <AppText
-            variant="subheading"
+            variant={height >= LARGE_CARD_HEIGHT ? 'title' : 'subheading'}
             color={color}
             maxFontSizeMultiplier={1.1}
             style={styles.progress}>
@@ -118,7 +127,12 @@ export function MirrorCard({view, width, height}: {view: TimerView} & Size) {
 }
 
 const styles = StyleSheet.create({
-  card: {borderRadius: radii.card, overflow: 'hidden'},
+  // The outline separates a navy card from the navy header.
+  card: {
+    ...shadows.outlineOnDark,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
   headToHead: {backgroundColor: PHASE_COLORS.navy.background},
   single: {
     flexDirection: 'row',

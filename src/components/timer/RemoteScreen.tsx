@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../../theme';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {Screen} from '../layout/Screen';
 import type {ScreenHeaderProps} from '../layout/ScreenHeader';
 
@@ -9,6 +10,7 @@ const LANDSCAPE_MAX_WIDTH = 1080;
 const LANDSCAPE_STATUS_FRACTION = 0.55;
 /** The header and the padding beneath the buttons. */
 const CHROME_HEIGHT = 80;
+const MIN_TALL_BODY_HEIGHT = 600;
 
 /** The room in a `RemoteScreen`, which depends on the window alone. */
 export function useRemoteLayout() {
@@ -17,11 +19,13 @@ export function useRemoteLayout() {
   const isLandscape = width > height;
   const maxWidth = isLandscape ? LANDSCAPE_MAX_WIDTH : sizes.contentMaxWidth;
   const bodyWidth = Math.min(maxWidth, width - left - right) - 2 * spacing.lg;
+  const bodyHeight = height - top - bottom - CHROME_HEIGHT;
   return {
     isLandscape,
     maxWidth,
     statusWidth: bodyWidth * (isLandscape ? LANDSCAPE_STATUS_FRACTION : 1),
-    bodyHeight: height - top - bottom - CHROME_HEIGHT,
+    bodyHeight,
+    isTall: bodyHeight >= MIN_TALL_BODY_HEIGHT,
   };
 }
 
@@ -38,12 +42,14 @@ export function RemoteScreen({
   children,
   ...screenProps
 }: RemoteScreenProps) {
-  const {isLandscape, maxWidth, statusWidth} = useRemoteLayout();
+  const {isLandscape, maxWidth, statusWidth, isTall} = useRemoteLayout();
   return (
     <Screen {...screenProps} isScrollable={false} maxWidth={maxWidth}>
       <View style={[styles.body, isLandscape && styles.row]}>
         <View style={isLandscape ? {width: statusWidth} : styles.fill}>
-          {children}
+          <TextScaleLimit value={isTall ? 1.5 : 1.25}>
+            {children}
+          </TextScaleLimit>
         </View>
         <View style={[styles.buttons, isLandscape && styles.fill]}>
           {buttons}

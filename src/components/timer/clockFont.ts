@@ -71,3 +71,12 @@ export function fitDigits(digits: string, box: TextBox): TextFit {
   // The half point keeps a rounding error from lowering the font size.
   return fitText(digits, {...box, height: height + 0.5});
 }
+
+const MAX_CAPTION_LINE_LENGTH = 12;
+
+/** Moves the last word of a long caption to a second line. */
+export function wrapCaption(caption: string): string[] {
+  return caption.length > MAX_CAPTION_LINE_LENGTH
+    ? caption.split(/ (?=\S+$)/)
+    : [caption];
+}

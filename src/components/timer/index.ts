@@ -1,8 +1,9 @@
-export type {Size} from './clockFont';
+export {wrapCaption, type Size} from './clockFont';
 export {ClockText} from './ClockText';
 export {MainButton, PauseAndStopTiles} from './CommandButtons';
 export {ControlTile} from './ControlTile';
 export {CountdownClock} from './CountdownClock';
+export {CoveredTimerContext} from './CoveredTimerContext';
 export {DeviceRow, LINK_STATUSES} from './DeviceRow';
 export {DoubleTapShield} from './DoubleTapShield';
 export {EmergencyButton} from './EmergencyButton';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, ScrollView} from 'react-native';
 import {AppText, StatusPill} from '../../components';
 import {
   EmergencyButton,
@@ -35,7 +35,7 @@ export function ArenaRemoteView({
   onLeave,
   children,
 }: ArenaRemoteViewProps) {
-  const {isLandscape, statusWidth, bodyHeight} = useRemoteLayout();
+  const {isLandscape, statusWidth, bodyHeight, isTall} = useRemoteLayout();
   const buttons = (
     <>
       {view && (
@@ -46,13 +46,15 @@ export function ArenaRemoteView({
           onPress={onDone}
           style={({pressed}) => [
             styles.done,
-            isLandscape ? styles.fill : {height: Math.round(bodyHeight * 0.38)},
+            isLandscape
+              ? styles.fill
+              : {height: Math.round(bodyHeight * (isTall ? 0.44 : 0.36))},
             isOwnTurn && styles.activeDone,
             pressed && pressedStyle,
           ]}>
           <AppText
-            variant="hero"
-            color={isOwnTurn ? colors.textOnDark : colors.primary}
+            variant="action"
+            color={isOwnTurn ? colors.textOnDark : colors.textSecondary}
             maxFontSizeMultiplier={1.3}
             style={styles.doneLabel}>
             Done
@@ -67,6 +69,9 @@ export function ArenaRemoteView({
       title={`Archer ${side}`}
       testID="arena-remote-screen"
       onBack={onLeave}
+      action={
+        <StatusPill {...LINK_STATUSES[linkStatus]} testID="connection-badge" />
+      }
       buttons={buttons}>
       {view && (
         <MirrorCard
@@ -78,12 +83,6 @@ export function ArenaRemoteView({
       <ScrollView
         contentContainerStyle={[styles.status, view && styles.belowClock]}>
         {children}
-        <View style={styles.badge}>
-          <StatusPill
-            {...LINK_STATUSES[linkStatus]}
-            testID="connection-badge"
-          />
-        </View>
       </ScrollView>
     </RemoteScreen>
   );

@@ -4,17 +4,16 @@ import {colors, radii, spacing} from '../../theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   status: {gap: spacing.sm},
-  badge: {alignItems: 'center'},
   belowClock: {paddingTop: spacing.md},
   done: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.sheet,
     borderWidth: 2,
-    borderColor: colors.primary,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  activeDone: {backgroundColor: colors.primary},
+  activeDone: {borderColor: colors.primary, backgroundColor: colors.primary},
   doneLabel: {fontSize: 64, lineHeight: 96},
   emergency: {marginTop: spacing.sm},
 });

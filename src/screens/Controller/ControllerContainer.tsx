@@ -73,6 +73,7 @@ function OpenController({session, navigation}: Props & {session: Session}) {
           view={view}
           panel={panel}
           isOffline={!isLive}
+          hasOutage={displays.some(({status}) => status !== 'connected')}
           onLeave={confirmLeave}>
           {isMuted && !view.isEmergency && <MutedNotice />}
           <DisplayList

@@ -15,13 +15,12 @@ import {
 import type {TimerView} from '../../timer';
 import {styles} from './styles';
 
-const MIN_TALL_BODY_HEIGHT = 600;
-
 interface ControllerViewProps {
   view: TimerView;
   panel: TimerPanel;
   /** True while no display is connected. */
   isOffline: boolean;
+  hasOutage: boolean;
   onLeave(): void;
   /** The devices: the only part that scrolls. */
   children: ReactNode;
@@ -31,13 +30,16 @@ export function ControllerView({
   view,
   panel,
   isOffline,
+  hasOutage,
   onLeave,
   children,
 }: ControllerViewProps) {
-  const {isLandscape, statusWidth, bodyHeight} = useRemoteLayout();
-  const isTall = bodyHeight >= MIN_TALL_BODY_HEIGHT;
+  const {isLandscape, statusWidth, bodyHeight, isTall} = useRemoteLayout();
   const mirrorHeight = Math.round(bodyHeight * (isLandscape ? 0.42 : 0.265));
-  const mainHeight = Math.round(bodyHeight * (isLandscape ? 0.42 : 0.18));
+  const landscapeMainFraction = isTall ? 0.68 : 0.42;
+  const mainHeight = Math.round(
+    bodyHeight * (isLandscape ? landscapeMainFraction : 0.18),
+  );
   const buttonProps = {panel, isOffline, surface: 'light'} as const;
   const buttons = (
     <>
@@ -77,9 +79,9 @@ export function ControllerView({
       }
       buttons={buttons}>
       <MirrorCard view={view} width={statusWidth} height={mirrorHeight} />
-      {/* An emergency scrolls to the top, where unconfirmed displays are named. */}
+      {/* An emergency or an outage scrolls to the top, which names the displays affected. */}
       <ScrollView
-        key={`${view.isEmergency}`}
+        key={`${view.isEmergency} ${hasOutage}`}
         style={styles.devices}
         contentContainerStyle={styles.devicesContent}>
         {children}

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {
+  AppText,
   Card,
   EmptyState,
   Notice,
@@ -10,8 +11,13 @@ import {
 } from '../../components';
 import {DeviceRow, PeerRow} from '../../components/timer';
 import {LINK_FAILURE_MESSAGES, type DisplayInfo} from '../../network';
+import {colors} from '../../theme';
 import type {TimerView} from '../../timer';
 import {ActionRow} from './ActionRow';
+import {styles} from './styles';
+
+/** From this many displays, some rows are out of view on a phone. */
+const MIN_COUNT_FOR_SUMMARY = 4;
 
 export function getDisplayName(display: DisplayInfo): string {
   return display.isHeadless ? 'This phone' : display.name;
@@ -28,7 +34,10 @@ function describeState(display: DisplayInfo, view: TimerView): string {
     return 'For computers and TVs';
   }
   return display.isSynchronized
-    ? [view.phaseLabel, !view.isEmergency && view.detailLabel]
+    ? [
+        view.phaseLabel,
+        !view.isEmergency && !view.isUpcoming && view.detailLabel,
+      ]
         .filter(Boolean)
         .join(' · ')
     : 'Catching up';
@@ -54,10 +63,13 @@ export function DisplayList({
   const unconfirmedNames = displays
     .filter(display => display.isEmergencyUnconfirmed)
     .map(getDisplayName);
+  const connectedDisplays = displays.filter(
+    display => display.status === 'connected',
+  );
   // Only a few rows are in view, so those that need attention come first.
   const sortedDisplays = [
     ...displays.filter(display => display.status !== 'connected'),
-    ...displays.filter(display => display.status === 'connected'),
+    ...connectedDisplays,
   ];
   return (
     <>
@@ -65,7 +77,7 @@ export function DisplayList({
         <Notice
           tone="error"
           title={`Not stopped yet: ${unconfirmedNames.join(', ')}`}
-          message="The emergency stop has not been confirmed there. Stop the line by voice or whistle."
+          message="Stop the line by voice or whistle. The emergency stop has not been confirmed there."
         />
       )}
       <Card isList testID="display-list">
@@ -74,6 +86,15 @@ export function DisplayList({
             title="No display is linked"
             message="Add one, and it goes on from here."
           />
+        )}
+        {displays.length >= MIN_COUNT_FOR_SUMMARY && (
+          <AppText
+            role="heading"
+            variant="subheading"
+            color={colors.textSecondary}
+            style={styles.summary}>
+            {`${connectedDisplays.length} of ${displays.length} displays connected`}
+          </AppText>
         )}
         {sortedDisplays.map(display => (
           <View key={display.deviceId}>

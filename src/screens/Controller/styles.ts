@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   // The margin and padding leave room for the cards' shadows.
   devices: {flex: 1, marginHorizontal: -spacing.md},
   devicesContent: {gap: spacing.md, padding: spacing.md},
+  summary: {paddingVertical: spacing.sm},
   actionRow: {
     flexDirection: 'row',
     alignItems: 'center',

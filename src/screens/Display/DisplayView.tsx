@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TextScaleLimit} from '../../components';
 import {
   DoubleTapShield,
   MutedNotice,
@@ -99,7 +100,9 @@ export function DisplayView({
               color="transparent"
               style={styles.mutedRegion}>
               <View style={styles.mutedNotice}>
-                <MutedNotice />
+                <TextScaleLimit value={1}>
+                  <MutedNotice />
+                </TextScaleLimit>
               </View>
             </RegionView>
           )}

@@ -1,6 +1,6 @@
 /** The dark band with the detail and the end, in each of its shapes. */
 import {StyleSheet, View} from 'react-native';
-import {ClockText, type Size} from '../../components/timer';
+import {ClockText, wrapCaption, type Size} from '../../components/timer';
 import {spacing} from '../../theme';
 import type {Position, TimerView} from '../../timer';
 import {getBadgesHeight, LinkBadges, type LinkSummary} from './LinkBadges';
@@ -10,12 +10,17 @@ interface RailProps extends Size {
   link: LinkSummary;
 }
 
+/** False before a drill, whose note already begins with "NEXT". */
+function hasNextHeading({isUpcoming, detailLabel, nextLabel}: TimerView) {
+  return isUpcoming && (detailLabel !== '' || nextLabel === '');
+}
+
 /** The phase's word if digits have taken its room, otherwise "NEXT". */
 function Heading({view, ...box}: {view: TimerView} & Size) {
   return view.countdown ? (
     <ClockText {...box} text={view.phaseLabel} testID="phase-label" />
   ) : (
-    <ClockText {...box} text={view.isUpcoming ? 'NEXT' : ''} />
+    <ClockText {...box} text={hasNextHeading(view) ? 'NEXT' : ''} />
   );
 }
 
@@ -83,7 +88,9 @@ export function ColumnRail({view, link, ...size}: RailProps) {
             isCentered
           />
         )}
-        <ClockText {...small} text={getNote(view)} />
+        {wrapCaption(getNote(view)).map(line => (
+          <ClockText {...small} key={line} text={line} />
+        ))}
       </View>
       {detailLabel !== '' && (
         <View style={[styles.baseline, {gap: unit * 1.5}]}>
@@ -110,23 +117,36 @@ function DetailAndPosition({view, width, height}: {view: TimerView} & Size) {
   const {detailLabel, position} = view;
   const note = getNote(view);
   const small = {width: width * 0.52, height: height * 0.2, isMuted: true};
+  if (!detailLabel && !note) {
+    return (
+      <PositionBlock
+        position={position}
+        width={width}
+        height={height}
+        isCentered
+      />
+    );
+  }
+  const noteLines = detailLabel ? [note] : wrapCaption(note);
   return (
     <View style={[styles.row, {width, height}]}>
       <View style={{gap: height * 0.1}}>
-        {view.isUpcoming && <ClockText {...small} text="NEXT" />}
+        {hasNextHeading(view) && <ClockText {...small} text="NEXT" />}
         <ClockText
           text={detailLabel}
           width={width * 0.5}
           height={height * (view.isUpcoming || note ? 0.7 : 1)}
           testID="detail-label"
         />
-        {!(view.isUpcoming && detailLabel) && (
-          <ClockText
-            {...small}
-            text={note}
-            height={height * (detailLabel ? 0.2 : 0.4)}
-          />
-        )}
+        {!(view.isUpcoming && detailLabel) &&
+          noteLines.map(line => (
+            <ClockText
+              {...small}
+              key={line}
+              text={line}
+              height={height * (detailLabel ? 0.2 : 0.3)}
+            />
+          ))}
       </View>
       <PositionBlock position={position} width={width * 0.44} height={height} />
     </View>

@@ -13,6 +13,8 @@ export const PROGRESS_BAR_HEIGHT = 10;
 
 const BADGES_WIDTH = 124;
 const FRAME_WIDTH = 14;
+/** A tablet has this much room above its controls. */
+const MIN_COLUMN_RAIL_HEIGHT = 380;
 
 export interface FaceProps {
   view: TimerView;
@@ -67,7 +69,9 @@ function PhaseWord({view, layout}: Omit<FaceProps, 'link'>) {
 export function SingleFace({view, link, layout}: FaceProps) {
   const {background, text} = PHASE_COLORS[view.color];
   const {main, rail, isLandscape, isRailFolded} = layout;
-  const LandscapeRail = isRailFolded ? FoldedRail : ColumnRail;
+  const isRailShort =
+    isRailFolded && rail.content.height < MIN_COLUMN_RAIL_HEIGHT;
+  const LandscapeRail = isRailShort ? FoldedRail : ColumnRail;
   return (
     <>
       <RegionView region={main} color={background}>

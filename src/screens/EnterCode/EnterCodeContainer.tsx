@@ -1,11 +1,14 @@
-import {PairingScreen} from '../Pair/PairingScreen';
 import type {ScreenProps} from '../routes';
+import {Screen} from '../../components';
 import {ManualEntry} from './ManualEntry';
 
-export function EnterCodeContainer({route}: ScreenProps<'EnterCode'>) {
+export function EnterCodeContainer({
+  navigation,
+  route,
+}: ScreenProps<'EnterCode'>) {
   return (
-    <PairingScreen title="Enter code">
+    <Screen title="Enter code" onBack={navigation.goBack}>
       <ManualEntry {...route.params} />
-    </PairingScreen>
+    </Screen>
   );
 }

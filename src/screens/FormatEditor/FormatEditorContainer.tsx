@@ -14,6 +14,7 @@ import {
   type TypedField,
 } from './draft';
 import {FormatEditorView} from './FormatEditorView';
+import {useInterruptedDraft} from './useInterruptedDraft';
 import {useLeaveGuard} from './useLeaveGuard';
 
 const STORAGE_ADVICE = 'Free some storage on this device and try again.';
@@ -54,7 +55,8 @@ export function FormatEditorContainer({
       }
     },
   });
-  const guard = useLeaveGuard(form.dirty);
+  const keepDraft = useInterruptedDraft(`${formatId} ${isCopy}`, form);
+  const guard = useLeaveGuard(form.dirty, keepDraft);
 
   const submitForm = () => {
     // Focus scrolls the field into view, so that its error is seen.

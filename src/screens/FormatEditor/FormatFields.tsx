@@ -45,7 +45,7 @@ export function NameAndTypeCard(props: FormatFieldsProps) {
     <Card>
       <TextField
         label="Name"
-        placeholder="For example, Club night"
+        placeholder="e.g. Club night"
         {...getInputProps(props, 'name')}
       />
       <TypeField

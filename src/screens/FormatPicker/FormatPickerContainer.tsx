@@ -8,12 +8,18 @@ import {
 } from '../../core';
 import {useActions, useAppSelector} from '../../hooks';
 import {describePosition, getSessionNoun, type Format} from '../../timer';
+import {EMERGENCY_WARNING} from '../Home/ResumeCard';
 import {Routes, type ScreenProps} from '../routes';
 import {FormatPickerView} from './FormatPickerView';
 
 /** The open or resumable session whose progress a new format would discard. */
 function selectSessionInProgress(state: RootState) {
-  const session = selectSession(state) ?? selectSavedTimer(state)?.session;
+  const openSession = selectSession(state);
+  const session = openSession ?? selectSavedTimer(state)?.session;
+  // An open timer keeps its emergency through the change, but a saved one cannot.
+  if (!openSession && session?.isEmergency) {
+    return session;
+  }
   return session?.hasStarted && session.state !== 'finished' ? session : null;
 }
 
@@ -58,7 +64,7 @@ export function FormatPickerContainer({
         <ConfirmDialog
           isVisible
           title={`Leave the current ${getSessionNoun(session.format)}?`}
-          message={`${session.format.name} is at ${describePosition(session).toLowerCase()}. ${pendingFormat.name} will replace it and start from the beginning.`}
+          message={`${session.format.name} is at ${describePosition(session).toLowerCase()}. ${pendingFormat.name} will replace it and start from the beginning.${session.isEmergency && purpose !== 'change' ? ` ${EMERGENCY_WARNING}` : ''}`}
           confirmLabel="Change format"
           isDestructive
           onConfirm={() => openFormat(pendingFormat)}

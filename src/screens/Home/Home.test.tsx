@@ -1,4 +1,5 @@
 import {advanceTime, renderDevice} from '../../../test/app/renderDevice';
+import {pressAll} from '../../../test/app/timerScreens';
 
 async function openTimer(formatName: string) {
   const phone = await renderDevice();
@@ -82,4 +83,41 @@ test('a finished drill is offered again instead of resumed', async () => {
   await phone.restart();
 
   expect(phone.getByRole('button', {name: 'Shoot again'})).toBeOnTheScreen();
+});
+
+async function finishMatch() {
+  const phone = await openTimer('Match');
+  await phone.press('Start');
+  await advanceTime(135_000);
+  await pressAll(phone, 'More', 'Finish the match early', 'Finish');
+  return phone;
+}
+
+test('a finished match is resumed for its shoot-off', async () => {
+  const phone = await finishMatch();
+
+  await phone.restart();
+  await pressAll(phone, 'Resume', 'More', 'Shoot-off');
+
+  expect(phone.getByText('SHOOT-OFF')).toBeOnTheScreen();
+});
+
+test('an emergency on a finished match outlasts a restart', async () => {
+  const phone = await finishMatch();
+  await phone.press('Emergency stop');
+
+  await phone.restart();
+  await phone.press('Resume');
+
+  expect(phone.getByTestId('phase-label')).toHaveTextContent('STOP');
+});
+
+test('a new format asks before it replaces a saved emergency', async () => {
+  const phone = await openTimer('Match');
+  await phone.press('Emergency stop');
+  await phone.restart();
+
+  await pressAll(phone, 'Simple mode', 'Team');
+
+  expect(phone.getByText(/also clears its emergency stop/)).toBeOnTheScreen();
 });

@@ -1,16 +1,16 @@
 import {selectLastFormat, selectSavedTimer, type SavedTimer} from '../../core';
 import {useActions, useAppSelector} from '../../hooks';
-import {BUILT_IN_FORMATS} from '../../timer';
+import {BUILT_IN_FORMATS, isDrill} from '../../timer';
 import {Routes, type ScreenProps} from '../routes';
 import {FormatCard} from './FormatCard';
 import {HomeView} from './HomeView';
 import {ResumeCard} from './ResumeCard';
 
-/** A controller has links to restore even after the last end. */
+/** After its last end a session can have a shoot-off, or links to restore. */
 function isResumable({role, session}: SavedTimer): boolean {
-  return (
-    session.state !== 'finished' || session.isEmergency || role !== 'simple'
-  );
+  const isFinishedDrill =
+    session.state === 'finished' && isDrill(session.format);
+  return !isFinishedDrill || session.isEmergency || role !== 'simple';
 }
 
 export function HomeContainer({navigation}: ScreenProps<'Home'>) {

@@ -9,7 +9,11 @@ import {
   Notice,
   PlayIcon,
 } from '../../components';
-import {getSessionNoun, getTimerView, type Session} from '../../timer';
+import {getSessionNoun, getTimerView, isDrill, type Session} from '../../timer';
+
+/** For a dialog that would discard a saved session in an emergency. */
+export const EMERGENCY_WARNING =
+  'This also clears its emergency stop, so check that the range is safe.';
 
 interface ResumeCardProps {
   session: Session;
@@ -20,12 +24,13 @@ interface ResumeCardProps {
 export function ResumeCard({session, onResume, onDiscard}: ResumeCardProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const noun = getSessionNoun(session.format);
+  const isFinished = session.state === 'finished';
   const {progressLabel, detailLabel} = getTimerView(session);
   return (
     <Card>
       <View>
         <AppText variant="caption">
-          {session.state === 'finished' ? 'Finished' : 'Unfinished'} {noun}
+          {isFinished ? 'Finished' : 'Unfinished'} {noun}
         </AppText>
         <AppText variant="title">{session.format.name}</AppText>
         <AppText variant="caption">
@@ -35,20 +40,31 @@ export function ResumeCard({session, onResume, onDiscard}: ResumeCardProps) {
       {session.isEmergency ? (
         <Notice tone="error" message="The emergency stop is still on." />
       ) : (
-        <Notice tone="info" message="The clock waits until you press Start." />
+        <Notice
+          tone="info"
+          message={
+            isFinished && !isDrill(session.format)
+              ? 'Resume to run a shoot-off or to start again.'
+              : 'The clock waits until you press Start.'
+          }
+        />
       )}
       <ButtonRow>
         <Button label="Resume" icon={PlayIcon} onPress={onResume} />
         <Button
           label="Discard"
           variant="outline"
-          onPress={() => setIsConfirming(true)}
+          onPress={
+            isFinished && !session.isEmergency
+              ? onDiscard
+              : () => setIsConfirming(true)
+          }
         />
       </ButtonRow>
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Discard this ${noun}?`}
-        message={`${session.format.name} stopped at ${progressLabel.toLowerCase()}. You will not be able to resume it.`}
+        message={`${session.format.name} stopped at ${progressLabel.toLowerCase()}. ${session.isEmergency ? EMERGENCY_WARNING : 'You will not be able to resume it.'}`}
         confirmLabel="Discard"
         cancelLabel="Keep it"
         isDestructive

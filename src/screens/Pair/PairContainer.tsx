@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Screen} from '../../components';
 import {
   selectDisplays,
   selectNearbyDisplays,
@@ -12,7 +13,6 @@ import {sizes} from '../../theme';
 import {Routes, type ScreenProps} from '../routes';
 import {AttemptCard} from './AttemptCard';
 import {getDisplayChoices, type DisplayChoice} from './displayChoices';
-import {PairingScreen} from './PairingScreen';
 import {PairView} from './PairView';
 import {useDisplaySearch} from './useDisplaySearch';
 import {
@@ -58,10 +58,11 @@ export function PairContainer({navigation}: ScreenProps<'Pair'>) {
   }
 
   return (
-    <PairingScreen
+    <Screen
       // Resets the scroll position, so that the attempt's card starts in view.
       key={attempt ? 'attempt' : 'list'}
       title={isAddingDisplay ? 'Add a display' : 'Pair a display'}
+      onBack={navigation.goBack}
       maxWidth={hasTwoColumns ? sizes.wideContentMaxWidth : undefined}>
       {attempt ? (
         <AttemptCard
@@ -86,6 +87,6 @@ export function PairContainer({navigation}: ScreenProps<'Pair'>) {
           }}
         />
       )}
-    </PairingScreen>
+    </Screen>
   );
 }

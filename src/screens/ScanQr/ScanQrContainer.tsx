@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {Screen} from '../../components';
 import {useServices} from '../../hooks';
 import {parsePairingUrl} from '../../network';
 import {sizes} from '../../theme';
 import {ManualEntry} from '../EnterCode/ManualEntry';
 import {AttemptCard} from '../Pair/AttemptCard';
-import {PairingScreen} from '../Pair/PairingScreen';
 import {usePairing} from '../Pair/usePairing';
 import {usePermission} from '../Pair/usePermission';
 import {Routes, type ScreenProps} from '../routes';
@@ -41,17 +41,21 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
   }
 
   // Each state has its own key, so that it starts scrolled to the top.
-  const screenProps = {title: 'Scan QR', maxWidth: sizes.wideContentMaxWidth};
+  const screenProps = {
+    title: 'Scan QR',
+    onBack: navigation.goBack,
+    maxWidth: sizes.wideContentMaxWidth,
+  };
   if (attempt) {
     return (
-      <PairingScreen key="attempt" {...screenProps}>
+      <Screen key="attempt" {...screenProps}>
         <AttemptCard
           attempt={attempt}
           dismissLabel="Scan again"
           onConnect={connect}
           onDismiss={dismiss}
         />
-      </PairingScreen>
+      </Screen>
     );
   }
 
@@ -65,9 +69,9 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
       />
     );
     return (
-      <PairingScreen key="form" {...screenProps}>
+      <Screen key="form" {...screenProps}>
         <ManualEntry pairRole={pairRole} explanation={explanation} />
-      </PairingScreen>
+      </Screen>
     );
   }
 
@@ -75,12 +79,12 @@ export function ScanQrContainer({navigation, route}: ScreenProps<'ScanQr'>) {
     <QrScanner onScan={handleScan} onError={() => setHasCameraFailed(true)} />
   );
   return (
-    <PairingScreen key="camera" {...screenProps}>
+    <Screen key="camera" {...screenProps}>
       <ScanQrView
         camera={camera}
         hasForeignCode={foreignScanCount > 0}
         onEnterCode={() => navigation.navigate(Routes.ENTER_CODE, {pairRole})}
       />
-    </PairingScreen>
+    </Screen>
   );
 }

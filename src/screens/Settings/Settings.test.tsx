@@ -77,11 +77,11 @@ describe('sound', () => {
     ]);
   });
 
-  test('the test warns of a volume of zero', async () => {
+  test('the test warns of a volume of zero at once', async () => {
     const phone = await openSettings();
     phone.device.system.volumeLevel = 0;
 
-    await playSoundTest(phone);
+    await phone.press('Test sound');
 
     expect(screen.getByText('The volume is at zero')).toBeOnTheScreen();
   });

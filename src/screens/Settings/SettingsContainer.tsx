@@ -14,19 +14,19 @@ export function SettingsContainer({navigation}: ScreenProps<'Settings'>) {
   const actions = useActions();
   const {volume} = useServices();
 
+  const warnIfMuted = async () => {
+    if ((await volume.getLevel()) === 0) {
+      showToast({
+        tone: 'warning',
+        title: 'The volume is at zero',
+        message: 'Turn up the media volume and test again.',
+      });
+    }
+  };
+
   const testSound = async () => {
     try {
-      const [volumeLevel] = await Promise.all([
-        volume.getLevel(),
-        actions.playSoundTest(),
-      ]);
-      if (volumeLevel === 0) {
-        showToast({
-          tone: 'warning',
-          title: 'The volume is at zero',
-          message: 'Turn up the media volume and test again.',
-        });
-      }
+      await Promise.all([warnIfMuted(), actions.playSoundTest()]);
     } catch {
       showToast({
         tone: 'error',

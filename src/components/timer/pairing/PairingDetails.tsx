@@ -11,6 +11,9 @@ const QUIET_ZONE_FRACTION = 4 / 25;
 /** Beside a code of this height, which a tablet has, the text is larger too. */
 const LARGE_CODE_HEIGHT = 140;
 
+/** A longer device name takes a smaller type, to keep the address in view. */
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 export function PairingQrCode({url, size}: {url: string; size: number}) {
   return (
     <View accessible role="img" aria-label="Pairing QR code" style={styles.qr}>
@@ -43,14 +46,19 @@ export function PairingDetails({
 }: PairingDetailsProps) {
   const isCentered = qrSize !== undefined;
   const variant = codeBox.height >= LARGE_CODE_HEIGHT ? 'hero' : 'title';
-  const text = {isCentered, maxFontSizeMultiplier: 1.2};
+  const isTitleLong =
+    variant === 'title' && title.length > MAX_SHORT_TITLE_LENGTH;
+  const text = {isCentered, maxFontSizeMultiplier: 1.1};
   const primary = {...text, color: colors.textOnDark};
   const secondary = {...text, color: colors.textOnDarkSecondary};
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isCentered && styles.centered]}>
       <View>
-        <AppText {...primary} role="heading" variant={variant}>
+        <AppText
+          {...primary}
+          role="heading"
+          variant={isTitleLong ? 'heading' : variant}>
           {title}
         </AppText>
         <AppText {...secondary}>{hint}</AppText>

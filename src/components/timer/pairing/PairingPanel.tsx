@@ -1,7 +1,7 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Pairing} from '../../../core';
-import {PHASE_COLORS, radii, sizes, spacing} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
 import type {TimerView} from '../../../timer';
 import {EmptyState} from '../../content/EmptyState';
 import {Button} from '../../controls/Button';
@@ -9,9 +9,7 @@ import {IconButton} from '../../controls/IconButton';
 import {CircleAlertIcon, UsersIcon, WifiOffIcon, XIcon} from '../../icons';
 import {Card} from '../../layout/Card';
 import {GradientBackground} from '../../layout/GradientBackground';
-import {ClockText} from '../ClockText';
-import {CountdownClock} from '../CountdownClock';
-import {EmergencyButton} from '../EmergencyButton';
+import {TimerBar} from '../TimerBar';
 import {PairingDetails, PairingQrCode} from './PairingDetails';
 
 /** The title, the address, their hints and the gaps between them. */
@@ -43,30 +41,6 @@ interface PairingPanelProps {
   onEmergency(): void;
   onShowDevices?(): void;
   onClose(): void;
-}
-
-/** The phase and its clock, which stay in view while pairing. */
-function PhaseStrip({view, width}: {view: TimerView; width: number}) {
-  const {background, text: color} = PHASE_COLORS[view.color];
-  return (
-    <View style={[styles.strip, {width, backgroundColor: background}]}>
-      <ClockText
-        text={view.phaseLabel}
-        color={color}
-        width={width * (view.countdown ? 0.38 : 0.8)}
-        height={18}
-        testID="phase-label"
-      />
-      {view.countdown && (
-        <CountdownClock
-          countdown={view.countdown}
-          color={color}
-          box={{width: width * 0.42, height: 34}}
-          barHeight={3}
-        />
-      )}
-    </View>
-  );
 }
 
 export function PairingPanel({
@@ -148,14 +122,7 @@ export function PairingPanel({
             </Card>
           </ScrollView>
         )}
-        <View style={styles.bar}>
-          <PhaseStrip view={view} width={columnWidth * 0.39} />
-          <EmergencyButton
-            isNarrow={columnWidth < 400}
-            onPress={onEmergency}
-            style={styles.emergency}
-          />
-        </View>
+        <TimerBar view={view} width={columnWidth} onEmergency={onEmergency} />
       </View>
     </View>
   );
@@ -168,14 +135,4 @@ const styles = StyleSheet.create({
   actions: {flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm},
   overlapping: {marginBottom: -spacing.sm},
   problem: {flexGrow: 1, justifyContent: 'center'},
-  bar: {flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs},
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    borderRadius: radii.tile,
-    overflow: 'hidden',
-  },
-  emergency: {flex: 1},
 });
