@@ -10,6 +10,7 @@ const SIZE_ATTRIBUTE = 'data-scaled-font';
 interface Fiber {
   memoizedProps: TextProps | null;
   return: Fiber | null;
+  alternate: Fiber | null;
 }
 
 /** The props never reach the DOM, so they are read from React's fiber tree. */
@@ -17,9 +18,13 @@ function findTextProp<Name extends keyof TextProps>(
   element: Element,
   name: Name,
 ): TextProps[Name] {
-  let fiber: Fiber | null | undefined = Object.entries(element).find(([key]) =>
-    key.startsWith('__reactFiber'),
-  )?.[1];
+  const findField = (prefix: string) =>
+    Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
+  let fiber: Fiber | null | undefined = findField('__reactFiber');
+  // The element refers to one of two fibers, which may hold the previous props.
+  if (fiber?.alternate && fiber.memoizedProps !== findField('__reactProps')) {
+    fiber = fiber.alternate;
+  }
   while (fiber && fiber.memoizedProps?.[name] === undefined) {
     fiber = fiber.return;
   }

@@ -29,7 +29,9 @@ function Countdown({state, receivedAtMs}: ReceivedState) {
   });
 
   return (
-    <div className="watch-clock" data-testid="watch-countdown">
+    <div
+      className={`watch-clock watch-${state.clockStyle}`}
+      data-testid="watch-countdown">
       {formatClock(Math.ceil(remainingMs / 1000), state.clockStyle)}
     </div>
   );
@@ -46,6 +48,10 @@ function TimerFace({received, sendRequest}: TimerFaceProps) {
     background: state.backgroundColor,
     color: state.textColor,
   };
+  const hasClock = state.clockStyle !== 'none';
+  const phaseLabel = (
+    <span data-testid="watch-phase-label">{state.phaseLabel}</span>
+  );
   const iconButtons = [
     ['pause', 'Pause', Pause, state.isPauseEnabled],
     ['stop', 'Stop', Square, state.isStopEnabled],
@@ -57,10 +63,14 @@ function TimerFace({received, sendRequest}: TimerFaceProps) {
       {/* A new key restarts the animation that represents the haptic. */}
       <div key={state.phaseKey} className="watch-phase" style={phaseColors}>
         <div className="watch-labels">
-          <span data-testid="watch-phase-label">{state.phaseLabel}</span>
+          {hasClock && phaseLabel}
           <span>{state.detailLabel}</span>
         </div>
-        {state.clockStyle !== 'none' && <Countdown {...received} />}
+        {hasClock ? (
+          <Countdown {...received} />
+        ) : (
+          <div className="watch-word">{phaseLabel}</div>
+        )}
         <div className="watch-progress">
           {state.notice || state.progressLabel}
         </div>

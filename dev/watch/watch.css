@@ -46,13 +46,26 @@
 .watch-labels {
   display: flex;
   justify-content: space-between;
+  min-height: 22px;
   font: 22px/1 BarlowCondensed-Bold;
+}
+
+.watch-labels :only-child {
+  margin: auto;
 }
 
 .watch-clock {
   font: 88px/74px BarlowCondensed-Bold;
   font-variant-numeric: tabular-nums;
   transform: translateY(-4px);
+}
+
+.watch-minutes {
+  font-size: 60px;
+}
+
+.watch-word {
+  font: 42px/1 BarlowCondensed-Bold;
 }
 
 .watch-progress {

@@ -60,7 +60,7 @@ label {
 }
 
 button {
-  min-height: 3.1rem;
+  min-height: calc(24px + 1.55rem);
   padding: 0 1.3rem;
   border: 0;
   border-radius: 2rem;
