@@ -46,10 +46,37 @@ function selectOnTie({own, incoming, priority}: MergeOptions): Session {
   return priority === 'own on tie' ? own : incoming;
 }
 
+/** True if `running` has a later command that was given without knowing of `halted`. */
+function isRacingHalt(
+  halted: Session,
+  running: Session,
+  nowMs: number,
+): boolean {
+  const isRecentHalt =
+    halted.transition === 'halt' &&
+    !halted.isIsolated &&
+    nowMs - halted.phaseStartedAt <= COMMAND_EXPIRY_MS;
+  const isUnaware =
+    running.seq <= halted.seq || running.phaseStartedAt < halted.phaseStartedAt;
+  return (
+    isRecentHalt &&
+    isRunning(running) &&
+    isUnaware &&
+    running.changedAtMs >= halted.changedAtMs
+  );
+}
+
 function selectWinner(options: MergeOptions): Session {
   const {own, incoming, priority, isGroup, nowMs} = options;
   if (priority === 'own' || priority === 'incoming') {
     return options[priority];
+  }
+  // A pause or stop must not be undone by a press that merely came a moment later.
+  if (isRacingHalt(own, incoming, nowMs)) {
+    return {...own, changedAtMs: incoming.changedAtMs + 1};
+  }
+  if (isRacingHalt(incoming, own, nowMs)) {
+    return {...incoming, changedAtMs: own.changedAtMs + 1};
   }
   if (incoming.changedAtMs === own.changedAtMs) {
     return selectOnTie(options);
@@ -74,9 +101,15 @@ export function mergeSessions(options: MergeOptions): Session {
   const incoming = advanceSession(options.incoming, nowMs);
   const winner = selectWinner({...options, own, incoming});
 
-  const loser = winner === own ? incoming : own;
+  const ids = {
+    emergencyIds: [...own.emergencyIds, ...incoming.emergencyIds],
+    clearedEmergencyIds: [
+      ...own.clearedEmergencyIds,
+      ...incoming.clearedEmergencyIds,
+    ],
+  };
   return {
-    ...addEmergencyIds(winner, loser, nowMs),
+    ...addEmergencyIds(winner, ids, nowMs),
     seq: Math.max(own.seq, incoming.seq),
   };
 }

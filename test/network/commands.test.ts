@@ -70,6 +70,31 @@ test.each([
   expect(controller.failures).toEqual([]);
 });
 
+test.each([
+  [PAUSE, 0, 'paused'],
+  [PAUSE, 0.02, 'paused'],
+  [STOP, 0.02, 'idle'],
+])(
+  '%j on a display wins against a Next %d s later',
+  async (command, seconds, expectedState) => {
+    const {second, getStates, run} = await createLine(2, {delayMs: [40, 40]});
+    await run(START, 5);
+
+    second.send(command);
+    await run(seconds, NEXT, 1);
+
+    expect(getStates()).toEqual([expectedState, expectedState]);
+  },
+);
+
+test('Start straight after a Pause resumes', async () => {
+  const {getStates, run} = await createLine(2, {delayMs: [5, 80]});
+
+  await run(START, 20, PAUSE, 0.2, START, 1);
+
+  expect(getStates()).toEqual(['shooting', 'shooting']);
+});
+
 test('a stale Next is reported, and not resent', async () => {
   const {network, controller, first, run} = await createLine(1);
 

@@ -57,8 +57,25 @@ export async function runScenario(scenario: Scenario) {
     }
   }
 
+  function getDevice(deviceIndex: number) {
+    return (
+      (deviceIndex > 0 && displays[(deviceIndex - 1) % displays.length]) ||
+      controller
+    );
+  }
+
+  function restoreNetwork(device: TestDisplay | TestController) {
+    // A controller that has been replaced stays off the network.
+    if (device instanceof TestDisplay || device === controller) {
+      network.restore(device.address);
+      displays
+        .filter(display => device === display || device === controller)
+        .forEach(monitor.recordRecovery);
+    }
+  }
+
   function recover() {
-    [controller, ...displays].forEach(({address}) => network.restore(address));
+    [controller, ...displays].forEach(restoreNetwork);
     controller.group.cancelPairing();
     pairingDisplays.clear();
     displays.forEach(linkDisplay);
@@ -94,12 +111,16 @@ export async function runScenario(scenario: Scenario) {
   }
 
   function runAction(action: Action) {
-    const deviceIndex = 'deviceIndex' in action ? action.deviceIndex : 0;
-    const display = displays[(deviceIndex - 1) % displays.length];
-    const device = (deviceIndex > 0 && display) || controller;
+    const device = getDevice('deviceIndex' in action ? action.deviceIndex : 0);
     switch (action.type) {
       case 'press':
         return press(device, action.commands);
+      case 'pressDuringDrop': {
+        const dropped = getDevice(action.droppedIndex);
+        network.drop(dropped.address, action.direction);
+        setTimeout(() => restoreNetwork(dropped), action.durationMs);
+        return press(device, action.commands);
+      }
       case 'pressPageEmergency':
         return page.send({type: 'emergency'});
       case 'loadFormat':
@@ -107,7 +128,7 @@ export async function runScenario(scenario: Scenario) {
       case 'drop':
         return network.drop(device.address, action.direction);
       case 'restore':
-        return network.restore(device.address);
+        return restoreNetwork(device);
       case 'recover':
         return recover();
       case 'close':

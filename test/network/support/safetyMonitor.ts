@@ -42,6 +42,7 @@ export function createSafetyMonitor() {
   const runningDisplays = new Set<TestDisplay>();
   const shownTurns = new Set<string>();
   const skippedEndIndexes = new Set<number>();
+  const recoveredAtMs = new Map<TestDisplay, number>();
   let lastStartAtMs = -Infinity;
   let lastRunningAtMs = -Infinity;
   let lastSkipAtMs = -Infinity;
@@ -52,8 +53,11 @@ export function createSafetyMonitor() {
 
   function checkStart(display: TestDisplay) {
     const nowMs = getTestTimeMs();
-    const isCatchingUp =
+    const isLineRunning =
       runningDisplays.size > 0 || nowMs - lastRunningAtMs <= CATCH_UP_WINDOW_MS;
+    const isCatchingUp =
+      isLineRunning &&
+      nowMs - (recoveredAtMs.get(display) ?? -Infinity) <= CATCH_UP_WINDOW_MS;
     if (!isCatchingUp && nowMs - lastStartAtMs > COMMAND_LIFETIME_MS) {
       report(display, 'started without a command');
     }
@@ -119,8 +123,14 @@ export function createSafetyMonitor() {
     }
   }
 
+  function recordRecovery(display: TestDisplay) {
+    recoveredAtMs.set(display, getTestTimeMs());
+  }
+
   return {
     violations,
+    /** For a while afterwards, `display` may join a line that is running. */
+    recordRecovery,
     /** The displays that have to hold while they are disconnected. */
     groupedDisplays,
 
@@ -132,6 +142,7 @@ export function createSafetyMonitor() {
       display.onStatusChange = () => {
         if (display.controllerStatus === 'connected') {
           overriddenDisplays.delete(display);
+          recordRecovery(display);
         }
       };
     },

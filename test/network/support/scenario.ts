@@ -30,6 +30,14 @@ const clockOffsetArbitrary = fc.oneof(
 /** 0 is the controller. Any other value selects a display, modulo their count. */
 const deviceIndex = fc.constantFrom(0, 0, 0, 1, 2, 3, 4);
 
+const directionArbitrary = fc.constantFrom('both', 'incoming', 'outgoing');
+
+/** The first one that the device would accept is pressed. */
+const commandsArbitrary = fc.array(commandArbitrary, {
+  minLength: 1,
+  maxLength: 4,
+});
+
 function createAction<Type extends string, Fields extends object>(
   weight: number,
   type: Type,
@@ -40,10 +48,9 @@ function createAction<Type extends string, Fields extends object>(
 }
 
 const actionArbitrary = fc.oneof(
-  // The first of `commands` that the device would accept is pressed.
   createAction(30, 'press', {
     deviceIndex,
-    commands: fc.array(commandArbitrary, {minLength: 1, maxLength: 4}),
+    commands: commandsArbitrary,
   }),
   createAction(16, 'press', {
     deviceIndex,
@@ -51,9 +58,17 @@ const actionArbitrary = fc.oneof(
   }),
   createAction(1, 'pressPageEmergency', {}),
   createAction(2, 'loadFormat', {deviceIndex, format: lineFormatArbitrary}),
-  createAction(7, 'drop', {
+  createAction(5, 'drop', {
     deviceIndex,
-    direction: fc.constantFrom('both', 'incoming', 'outgoing'),
+    direction: directionArbitrary,
+  }),
+  // Short enough that the connection often survives, and delivers the press late.
+  createAction(14, 'pressDuringDrop', {
+    deviceIndex,
+    commands: fc.oneof(fc.constant(ADVANCING_COMMANDS), commandsArbitrary),
+    droppedIndex: deviceIndex,
+    direction: directionArbitrary,
+    durationMs: fc.integer({min: 500, max: 3500}),
   }),
   createAction(6, 'restore', {deviceIndex}),
   createAction(3, 'recover', {}),
