@@ -34,7 +34,7 @@ async function runScene(
   const directory = path.join(OUTPUT_DIRECTORY, variant.name, sceneName);
   fs.rmSync(directory, {recursive: true, force: true});
   const stage = createStage(preview, variant, directory);
-  await playScene(stage).catch(error => stage.faults.add(String(error)));
+  await playScene(stage).catch(stage.reportFailure);
   await stage.close();
   console.log(`${variant.name}/${sceneName}`);
   for (const fault of stage.faults) {

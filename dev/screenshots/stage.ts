@@ -47,11 +47,13 @@ export function createStage(
 ) {
   const {adaptName} = variant;
   const cleanups: (() => unknown)[] = [];
+  const pages: Page[] = [];
   const faults = new Set<string>();
 
   function adoptPage(page: Page): Page {
     page.setDefaultTimeout(STEP_TIMEOUT_MS);
     page.on('pageerror', error => faults.add(`uncaught ${error}`));
+    pages.push(page);
     cleanups.push(() => page.context().close());
     return page;
   }
@@ -154,6 +156,16 @@ export function createStage(
       await element.screenshot({
         path: path.join(outputDirectory, `${stateName}.png`),
       });
+    },
+
+    /** Records why the scene stopped, and what its pages showed then. */
+    async reportFailure(error: unknown) {
+      faults.add(String(error));
+      for (const [index, page] of pages.entries()) {
+        await page.screenshot({
+          path: path.join(outputDirectory, `failure-${index}.png`),
+        });
+      }
     },
 
     async close() {

@@ -65,6 +65,15 @@ describe('a display that has another screen open', () => {
     expect(getText(display, 'phase-label')).toBe(phase);
   });
 
+  test('closes its list of devices when the remote starts the line', async () => {
+    const {display, remote} = await openLinkedPair();
+    await pressAll(display, 'More', 'Linked devices');
+
+    await remote.press('Start');
+
+    expect(getText(display, 'phase-label')).toBe('WALK UP');
+  });
+
   test('keeps the unsaved changes of an editor that it had to close', async () => {
     const {display, remote} = await openLinkedPair();
     await pressAll(display, 'More', 'Change format', 'Add custom');

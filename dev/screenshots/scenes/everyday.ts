@@ -56,6 +56,7 @@ export const EVERYDAY_SCENES: Scenes = {
     const damaged = await stage.openDevice('Phone', {
       storage: {'linelight:formats': '{'},
     });
+    await waitForText(damaged.page, 'could not be read');
     await stage.capture(damaged.page, 'storage-error');
   },
 

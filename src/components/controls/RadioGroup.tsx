@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {colors, pressedStyle, radii} from '../../theme';
 import {Divider} from '../layout/Card';
@@ -10,7 +10,11 @@ export function RadioGroup<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  children,
+}: ChoiceProps<Value> & {
+  /** Shown directly beneath the chosen option. */
+  children?: ReactNode;
+}) {
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map((option, index) => (
@@ -31,6 +35,7 @@ export function RadioGroup<Value>({
               style={[styles.ring, option.value === value && styles.checked]}
             />
           </Pressable>
+          {option.value === value && children}
         </Fragment>
       ))}
     </View>

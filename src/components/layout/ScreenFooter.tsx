@@ -2,6 +2,7 @@ import {useContext, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
+import {TextScaleLimit} from '../content/TextScaleLimit';
 import {CoveredTimerContext} from '../timer/CoveredTimerContext';
 import {TimerBar} from '../timer/TimerBar';
 import {ColumnWidthContext} from './ScreenColumn';
@@ -22,7 +23,9 @@ export function ScreenFooter({children}: {children?: ReactNode}) {
   return (
     <View style={isRow ? styles.row : styles.stack}>
       {children && (
-        <View style={[styles.stack, isRow && styles.fill]}>{children}</View>
+        <View style={[styles.stack, isRow && styles.fill]}>
+          <TextScaleLimit value={1.4}>{children}</TextScaleLimit>
+        </View>
       )}
       {coveredTimer && (
         <View style={{width: barWidth}}>

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {PHASE_COLORS, radii, spacing} from '../../theme';
+import {colors, PHASE_COLORS, radii, spacing} from '../../theme';
 import type {TimerView} from '../../timer';
 import {ClockText} from './ClockText';
 import {CountdownClock} from './CountdownClock';
 import {EmergencyButton} from './EmergencyButton';
 
+const EDGE_WIDTH = 12;
 const MIN_WIDTH_FOR_FULL_BUTTON = 400;
 
 interface TimerBarProps {
@@ -15,27 +16,24 @@ interface TimerBarProps {
 
 /** The phase, its clock and Emergency stop, for a screen that covers the timer. */
 export function TimerBar({view, width, onEmergency}: TimerBarProps) {
-  const {background, text: color} = PHASE_COLORS[view.color];
+  const {background} = PHASE_COLORS[view.color];
   const phaseWidth = width * 0.39;
+  const textWidth = phaseWidth - EDGE_WIDTH;
   return (
     <View style={styles.bar}>
-      <View
-        style={[
-          styles.phase,
-          {width: phaseWidth, backgroundColor: background},
-        ]}>
+      <View style={[styles.phase, {width: phaseWidth}]}>
+        <View style={[styles.edge, {backgroundColor: background}]} />
         <ClockText
           text={view.phaseLabel}
-          color={color}
-          width={phaseWidth * (view.countdown ? 0.38 : 0.8)}
+          width={textWidth * (view.countdown ? 0.4 : 0.8)}
           height={18}
           testID="phase-label"
         />
         {view.countdown && (
           <CountdownClock
             countdown={view.countdown}
-            color={color}
-            box={{width: phaseWidth * 0.42, height: 34}}
+            color={colors.textOnDark}
+            box={{width: textWidth * 0.44, height: 34}}
             barHeight={0}
           />
         )}
@@ -51,13 +49,17 @@ export function TimerBar({view, width, onEmergency}: TimerBarProps) {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs},
+  // Only its edge has the phase's colour, so that Emergency stop is the one red shape.
   phase: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     borderRadius: radii.tile,
+    backgroundColor: colors.rail,
     overflow: 'hidden',
+    paddingLeft: EDGE_WIDTH,
   },
+  edge: {position: 'absolute', top: 0, bottom: 0, left: 0, width: EDGE_WIDTH},
   emergency: {flex: 1},
 });

@@ -16,7 +16,7 @@ type OverlayName =
   | 'removeDisplay'
   | 'leave';
 
-/** These close only when an emergency begins or ends. */
+/** These close only when a clock starts, or an emergency begins or ends. */
 const PHASE_INDEPENDENT_OVERLAYS: readonly OverlayName[] = [
   'clearEmergency',
   'devices',
@@ -60,16 +60,20 @@ function getSubjectKey(name: OverlayName, session: Session): string {
   ].join();
 }
 
+function isOutdated({name, openedSession}: Overlay, session: Session): boolean {
+  const hasClockStarted = isRunning(session) && !isRunning(openedSession);
+  return (
+    hasClockStarted ||
+    getSubjectKey(name, openedSession) !== getSubjectKey(name, session)
+  );
+}
+
 /** An overlay closes as soon as its subject changes, so it cannot act on another. */
 export function useTimerPanel(session: Session): TimerPanel {
   const actions = useActions();
   const {haptics} = useServices();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  if (
-    overlay &&
-    getSubjectKey(overlay.name, overlay.openedSession) !==
-      getSubjectKey(overlay.name, session)
-  ) {
+  if (overlay && isOutdated(overlay, session)) {
     setOverlay(null);
   }
 

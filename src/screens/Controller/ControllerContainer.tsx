@@ -16,17 +16,24 @@ import {
   selectIsSessionLive,
   selectSession,
   selectSettings,
+  type RootState,
 } from '../../core';
 import {useActions, useAppSelector} from '../../hooks';
 import type {DisplayInfo} from '../../network';
 import {getTimerView, type Session} from '../../timer';
 import {Routes, type ScreenProps} from '../routes';
 import {ControllerView} from './ControllerView';
-import {DisplayList, getDisplayName} from './DisplayList';
+import {DisplayList} from './DisplayList';
+import {getDisplayName} from './DisplayRow';
 
 type Props = ScreenProps<'Controller'>;
 
-function describeLeaving(displays: readonly DisplayInfo[]): string {
+function selectHasOutage(state: RootState): boolean {
+  return selectDisplays(state).some(({status}) => status !== 'connected');
+}
+
+function selectLeavingMessage(state: RootState): string {
+  const displays = selectDisplays(state);
   if (displays.length > 1) {
     return 'The displays finish a shooting time that is running, and then wait on red.';
   }
@@ -49,7 +56,8 @@ function SoundSwitch() {
 
 function OpenController({session, navigation}: Props & {session: Session}) {
   const actions = useActions();
-  const displays = useAppSelector(selectDisplays);
+  const hasOutage = useAppSelector(selectHasOutage);
+  const leavingMessage = useAppSelector(selectLeavingMessage);
   const isLive = useAppSelector(selectIsSessionLive);
   const isMuted = useAppSelector(selectIsMuted);
   const isPairingVisible = useAppSelector(selectIsPairingVisible);
@@ -73,11 +81,10 @@ function OpenController({session, navigation}: Props & {session: Session}) {
           view={view}
           panel={panel}
           isOffline={!isLive}
-          hasOutage={displays.some(({status}) => status !== 'connected')}
+          hasOutage={hasOutage}
           onLeave={confirmLeave}>
           {isMuted && !view.isEmergency && <MutedNotice />}
           <DisplayList
-            displays={displays}
             view={view}
             onRemove={display => {
               setDisplayToRemove(display);
@@ -116,7 +123,7 @@ function OpenController({session, navigation}: Props & {session: Session}) {
         <TimerDialog
           panel={panel}
           title="Leave the remote control?"
-          message={describeLeaving(displays)}
+          message={leavingMessage}
           confirmLabel="Leave"
           onConfirm={actions.closeTimer}
         />

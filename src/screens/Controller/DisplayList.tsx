@@ -1,27 +1,22 @@
-import {View} from 'react-native';
 import {
   AppText,
   Card,
   EmptyState,
   Notice,
   PlusIcon,
-  SmartphoneIcon,
-  TabletIcon,
   TvIcon,
 } from '../../components';
-import {DeviceRow, PeerRow} from '../../components/timer';
+import {selectDisplays} from '../../core';
+import {useAppSelector} from '../../hooks';
 import {LINK_FAILURE_MESSAGES, type DisplayInfo} from '../../network';
 import {colors} from '../../theme';
 import type {TimerView} from '../../timer';
 import {ActionRow} from './ActionRow';
+import {DisplayRow, getDisplayName} from './DisplayRow';
 import {styles} from './styles';
 
 /** From this many displays, some rows are out of view on a phone. */
 const MIN_COUNT_FOR_SUMMARY = 4;
-
-export function getDisplayName(display: DisplayInfo): string {
-  return display.isHeadless ? 'This phone' : display.name;
-}
 
 function describeState(display: DisplayInfo, view: TimerView): string {
   if (display.failure && display.failure !== 'unreachable') {
@@ -44,7 +39,6 @@ function describeState(display: DisplayInfo, view: TimerView): string {
 }
 
 interface DisplayListProps {
-  displays: readonly DisplayInfo[];
   view: TimerView;
   onRemove(display: DisplayInfo): void;
   onReconnect(display: DisplayInfo): void;
@@ -52,14 +46,15 @@ interface DisplayListProps {
   onUseComputer(): void;
 }
 
+/** Selects the displays itself, so that their changes render no other part. */
 export function DisplayList({
-  displays,
   view,
   onRemove,
   onReconnect,
   onAdd,
   onUseComputer,
 }: DisplayListProps) {
+  const displays = useAppSelector(selectDisplays);
   const unconfirmedNames = displays
     .filter(display => display.isEmergencyUnconfirmed)
     .map(getDisplayName);
@@ -97,21 +92,13 @@ export function DisplayList({
           </AppText>
         )}
         {sortedDisplays.map(display => (
-          <View key={display.deviceId}>
-            <DeviceRow
-              name={getDisplayName(display)}
-              description={describeState(display, view)}
-              icon={display.isHeadless ? SmartphoneIcon : TabletIcon}
-              status={display.status}
-              onRemove={() => onRemove(display)}
-              onReconnect={() => onReconnect(display)}
-            />
-            {display.peers
-              .filter(peer => peer.role !== 'controller')
-              .map((peer, index) => (
-                <PeerRow key={index} peer={peer} isNested />
-              ))}
-          </View>
+          <DisplayRow
+            key={display.deviceId}
+            display={display}
+            description={describeState(display, view)}
+            onRemove={onRemove}
+            onReconnect={onReconnect}
+          />
         ))}
         <ActionRow label="Add a display" icon={PlusIcon} onPress={onAdd} />
         <ActionRow

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ConfirmDialog} from '../../components';
 import {
   selectCustomFormats,
@@ -33,15 +33,22 @@ export function FormatPickerContainer({
   const session = useAppSelector(selectSessionInProgress);
   const [pendingFormat, setPendingFormat] = useState<Format | null>(null);
 
-  const openFormat = (format: Format) => {
-    setPendingFormat(null);
-    if (purpose === 'change') {
-      actions.changeFormat(format);
-      navigation.goBack();
-    } else {
-      actions.openTimer(purpose, format);
-    }
-  };
+  const openFormat = useCallback(
+    (format: Format) => {
+      setPendingFormat(null);
+      if (purpose === 'change') {
+        actions.changeFormat(format);
+        navigation.goBack();
+      } else {
+        actions.openTimer(purpose, format);
+      }
+    },
+    [actions, navigation, purpose],
+  );
+  const editFormat = useCallback(
+    ({id}: Format) => navigation.navigate(Routes.FORMAT_EDITOR, {formatId: id}),
+    [navigation],
+  );
 
   return (
     <>
@@ -50,9 +57,7 @@ export function FormatPickerContainer({
         onBack={navigation.goBack}
         onChoose={session ? setPendingFormat : openFormat}
         onAdd={() => navigation.navigate(Routes.FORMAT_EDITOR, {})}
-        onEdit={({id}) =>
-          navigation.navigate(Routes.FORMAT_EDITOR, {formatId: id})
-        }
+        onEdit={editFormat}
         onDuplicate={({id}) =>
           navigation.navigate(Routes.FORMAT_EDITOR, {
             formatId: id,

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText, IconButton, ListRow, PencilIcon} from '../../components';
 import {colors} from '../../theme';
@@ -40,7 +41,12 @@ interface FormatRowProps {
   onEdit?(format: Format): void;
 }
 
-export function FormatRow({format, onPress, onEdit}: FormatRowProps) {
+/** Memoized, since a list renders all of its rows again for each new batch. */
+export const FormatRow = memo(function FormatListRow({
+  format,
+  onPress,
+  onEdit,
+}: FormatRowProps) {
   return (
     <ListRow
       title={format.name}
@@ -58,4 +64,4 @@ export function FormatRow({format, onPress, onEdit}: FormatRowProps) {
       }
     />
   );
-}
+});

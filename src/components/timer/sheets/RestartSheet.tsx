@@ -77,27 +77,27 @@ export function RestartSheet({panel}: PanelProps) {
         label="Restart with"
         options={getChoices(session)}
         value={type}
-        onChange={setType}
-      />
-      {type === 'restartWithArrows' && (
-        <Stepper
-          label="Arrows"
-          value={arrowCount}
-          min={1}
-          max={getArrowCount(session)}
-          onChange={setArrowCount}
-        />
-      )}
-      {type === 'restartWithTime' && (
-        <Stepper
-          {...SECONDS_RANGE}
-          label="Time"
-          unit="s"
-          step={RESTART_STEP_SEC}
-          value={remainingSec}
-          onChange={setRemainingSec}
-        />
-      )}
+        onChange={setType}>
+        {type === 'restartWithArrows' && (
+          <Stepper
+            label="Arrows"
+            value={arrowCount}
+            min={1}
+            max={getArrowCount(session)}
+            onChange={setArrowCount}
+          />
+        )}
+        {type === 'restartWithTime' && (
+          <Stepper
+            {...SECONDS_RANGE}
+            label="Time"
+            unit="s"
+            step={RESTART_STEP_SEC}
+            value={remainingSec}
+            onChange={setRemainingSec}
+          />
+        )}
+      </RadioGroup>
     </TimerSheet>
   );
 }
