@@ -50,6 +50,21 @@ describe('an end', () => {
     expect(process.getTimerCount()).toBe(0);
   });
 
+  test.each([100, 500, 900])(
+    'keeps both bursts of the walk-up signal at a pause after %i ms',
+    async delayMs => {
+      const {audio, sendCommand, getOnsetsMs} = await openPlayerFixture();
+      sendCommand(START);
+      jest.advanceTimersByTime(delayMs);
+
+      sendCommand(PAUSE);
+      jest.advanceTimersByTime(5000);
+
+      expect(audio.getSignals()).toEqual([2, 'halt']);
+      expect(getOnsetsMs()).toEqual([0, 1000]);
+    },
+  );
+
   test('sounds no further signal once the session is gone', async () => {
     const {audio, player, sendCommand} = await openPlayerFixture();
     sendCommand(START);

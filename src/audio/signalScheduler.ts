@@ -95,12 +95,25 @@ export function createSignalScheduler(context: SampleContext, clock: Clock) {
     );
   }
 
+  /**
+   * Cut after one burst, the walk-up signal would mean "shoot". Nobody shoots
+   * during a walk-up, so a halt can wait for it. An emergency cannot.
+   */
+  function getEarliestStartSec({signal}: PlannedSignal): number {
+    return signal === 'halt' && sounding?.signal === 'walk_up'
+      ? getEndSec(sounding)
+      : audioSec;
+  }
+
   function getTimings(signals: PlannedSignal[], nowMs: number): Timing[] {
     return signals.flatMap((planned, index) => {
       const onsetMs = Math.max(planned.atMs, nowMs);
       const intervalMs = (signals[index + 1]?.atMs ?? Infinity) - onsetMs;
       const tone = selectTone(planned.signal, intervalMs);
-      const startSec = audioSec + (onsetMs - nowMs) / 1000;
+      const startSec = Math.max(
+        audioSec + (onsetMs - nowMs) / 1000,
+        getEarliestStartSec(planned),
+      );
       return tone
         ? [{...planned, tone, startSec, durationMs: getToneDurationMs(tone)}]
         : [];
@@ -109,7 +122,10 @@ export function createSignalScheduler(context: SampleContext, clock: Clock) {
 
   function selectTimings(signals: PlannedSignal[], nowMs: number): Timing[] {
     const {due, upcoming} = splitAtTime(signals, nowMs);
-    const isPlayable = due && nowMs - due.atMs <= MAX_LATENESS_MS;
+    const isPlayable =
+      due &&
+      (nowMs - due.atMs <= MAX_LATENESS_MS ||
+        getEarliestStartSec(due) > audioSec);
     const timings = getTimings(
       isPlayable ? [due, ...upcoming] : upcoming,
       nowMs,
