@@ -8,7 +8,9 @@ import {getTimerView, isRunning} from '../timer';
 /** What the archers have to see on this device. A remote faces no archers. */
 function selectUrgency(state: RootState): 'emergency' | 'running' | null {
   const session = selectSession(state);
-  if (!session || selectRole(state) === 'controller') {
+  const role = selectRole(state);
+  // A device that is still pairing has a session too, but no role yet.
+  if (!session || (role !== 'simple' && role !== 'display')) {
     return null;
   }
   if (session.isEmergency) {
