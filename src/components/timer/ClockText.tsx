@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {colors, fonts} from '../../theme';
 import {CLOCK_FONT, fitText, type TextBox} from './clockFont';
@@ -15,8 +16,9 @@ interface ClockTextProps extends TextBox {
  * One line in the clock's typeface, as large as fits, which takes up only the
  * room of its ink. iOS clips a line that is shorter than the font's own line
  * height, so the text keeps that height and overflows this component instead.
+ * Memoized, since a change of phase leaves most of a display's lines the same.
  */
-export function ClockText({
+export const ClockText = memo(function FittedLine({
   text,
   color = colors.textOnDark,
   isMuted = false,
@@ -54,7 +56,7 @@ export function ClockText({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ink: {pointerEvents: 'none'},
