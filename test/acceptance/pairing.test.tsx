@@ -205,15 +205,32 @@ describe('a refusal names its cause and offers a way forward', () => {
     expect(isControllerOpen(remote)).toBe(true);
   });
 
-  test('a removed remote gets back in after Show pairing', async () => {
+  async function retryAfterRemoval() {
     const {display, remote} = await openDisplayAndPairScreen();
     await chooseDisplay(remote);
     await pressAll(display, 'Show controls', 'More', 'Linked devices');
     await pressAll(display, /^Remove Remote/, 'Close');
     await pressAll(remote, 'Back', 'Leave', 'Remote control');
-
     await chooseDisplay(remote);
-    expect(remote.getByText('Removed from this display')).toBeVisible();
+    return {display, remote};
+  }
+
+  test('a removed remote gets back in after a minute', async () => {
+    const {remote} = await retryAfterRemoval();
+
+    expect(remote.getByText(/link again after a minute/)).toBeVisible();
+    await advanceTime(60_000);
+    await pressAndWaitForLink(remote, 'Try again');
+
+    expect(isControllerOpen(remote)).toBe(true);
+  });
+
+  test('a removed remote gets back in at once after Show pairing', async () => {
+    const {display, remote} = await retryAfterRemoval();
+
+    expect(
+      remote.getByText(/close the pairing screen there and choose Show/),
+    ).toBeVisible();
     await pressAll(display, 'Close pairing', 'Show pairing');
     await pressAndWaitForLink(remote, 'Try again');
 
