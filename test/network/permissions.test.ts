@@ -31,12 +31,28 @@ describe('permissions', () => {
       expect(display.session.isEmergency).toBe(true);
     });
 
+    test('exclude raising seq by more than 1', async () => {
+      const {display, link} = createHostFixture({format: ARENA});
+
+      await (await link(hello)).send('emergency', {seq: 2 ** 48});
+
+      expect(display.session.seq).toBe(1);
+    });
+
     test('exclude setting the clock', async () => {
       const {display, link} = createHostFixture({format: ARENA});
 
       await (await link(hello)).send('ping', {clockOffsetMs: 5000});
 
       expect(display.clock.getOffsetMs()).toBe(0);
+    });
+  });
+
+  test('an error omits a seq that is not a count', async () => {
+    const {link} = createHostFixture({format: ARENA});
+
+    expect(await (await link(PAGE)).send('pause', {seq: '2'})).toEqual({
+      error: {message: 'not permitted'},
     });
   });
 

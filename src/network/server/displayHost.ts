@@ -56,7 +56,7 @@ function refuse(channel: Channel, reason: RefusedReason) {
 }
 
 function emitError(channel: Channel, message: string, payload: unknown) {
-  const seq = parseWithSchema(countSchema, Object(payload).seq);
+  const seq = parseWithSchema(countSchema, Object(payload).seq) ?? undefined;
   channel.emit('error', {message, seq});
 }
 
@@ -140,8 +140,12 @@ export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
       return 'stale';
     }
     const remoteSide = hello.role === 'arena_remote' ? hello.arenaSide : null;
+    // A `seq` at its limit would leave none for the controller's next command.
+    const maxSeq =
+      hello.role === 'controller' ? Infinity : runner.getSession().seq + 1;
     return runner.applyCommand({
       ...command,
+      seq: Math.min(command.seq ?? 0, maxSeq),
       remoteSide: remoteSide ?? undefined,
     });
   }
