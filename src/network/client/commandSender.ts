@@ -9,15 +9,28 @@ import type {DisplayLink} from './displayLink';
 const CONFIRMATION_TIMEOUT_MS = 1500;
 const MAX_RESEND_COUNT = 3;
 
-export type CommandFailure = Refusal | 'unconfirmed';
+export type CommandFailure = Refusal | 'unconfirmed' | 'no page' | 'not shown';
 
 export const COMMAND_FAILURE_MESSAGES: Record<CommandFailure, string> = {
   ...REFUSAL_MESSAGES,
   unconfirmed: 'No display confirmed that press. Check the connection.',
+  'no page':
+    'No computer or TV is connected. Open this phone’s address there first.',
+  'not shown':
+    'No computer or TV is connected, so only this phone has that. Tell the line yourself.',
 };
 
 /** A format goes out as a `sync`, and is confirmed or expires like a command. */
 type Request = Command | {type: 'sync'; session: Session; baseSeq: number};
+
+/** These leave the line stopped, so a page that returns later is safe to take them. */
+const HALTING_TYPES: ReadonlyArray<Request['type']> = [
+  'pause',
+  'stop',
+  'emergency',
+  'clearEmergency',
+  'sync',
+];
 
 interface PendingCommand {
   command: Request;
@@ -32,6 +45,8 @@ interface CommandSenderOptions {
   /** What the displays have confirmed. */
   getSession(): Session | null;
   getLinks(): DisplayLink[];
+  /** True if the only link is to this device's own server, whose pages have gone. */
+  hasLostAllPages?(): boolean;
   onFailure(failure: CommandFailure): void;
 }
 
@@ -55,6 +70,13 @@ export function createCommandSender(options: CommandSenderOptions) {
       return;
     }
     const {type, ...fields} = command;
+    if (options.hasLostAllPages?.()) {
+      if (!HALTING_TYPES.includes(type)) {
+        onFailure('no page');
+        return;
+      }
+      onFailure('not shown');
+    }
     const seq = (getSession()?.seq ?? 0) + 1;
     const issuedAtMs = Math.floor(clock.getNowMs());
     pending = {command, seq, resendCount, links: new Set(links)};

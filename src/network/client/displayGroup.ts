@@ -13,6 +13,7 @@ import {
   describeMember,
   getArenaSides,
   getCommandTargets,
+  hasLostAllPages,
   isGroupFull,
 } from './groupMember';
 import type {DisplayInfo, GroupMember} from './groupMember';
@@ -60,10 +61,8 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
   const sender = createCommandSender({
     clock,
     getSession: groupSession.getSession,
-    getLinks: () =>
-      getCommandTargets(getMembers(), groupSession.getSession()).map(
-        member => member.link,
-      ),
+    getLinks: () => getCommandTargets(getMembers()).map(member => member.link),
+    hasLostAllPages: () => hasLostAllPages(getMembers()),
     onFailure: options.onCommandFailure,
   });
 
@@ -151,6 +150,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
       deviceId: known?.deviceId ?? null,
       name: known?.name ?? '',
       isHeadless: connectHeadless !== undefined,
+      hasShown: false,
       reportedSession: null,
       expectedSession: null,
       isJoining: false,

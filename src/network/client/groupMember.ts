@@ -10,6 +10,8 @@ export interface GroupMember {
   name: string;
   /** The controller's own server, which shows the timer only on its pages. */
   isHeadless: boolean;
+  /** True once archers could see the session on it. */
+  hasShown: boolean;
   /** What the display last reported. */
   reportedSession: Session | null;
   /** What it will hold once the last `sync` has arrived. */
@@ -40,16 +42,21 @@ export function isShowing(member: GroupMember): boolean {
   return isConnected(member) && (!member.isHeadless || hasPage);
 }
 
-/**
- * The members that can confirm a command. A server without pages shows nothing,
- * so it counts only while it runs the timer alone and has not lost a page.
- */
+/** True if the only member is the controller's own server, and its last page has gone. */
+export function hasLostAllPages(members: readonly GroupMember[]): boolean {
+  return (
+    members.length === 1 &&
+    members.every(
+      member => member.isHeadless && member.hasShown && !isShowing(member),
+    )
+  );
+}
+
+/** The members that can confirm a command. A server without pages counts only alone. */
 export function getCommandTargets(
   members: readonly GroupMember[],
-  session: Session | null,
 ): GroupMember[] {
-  const isAlone = members.length === 1 && !session?.isIsolated;
-  return members.filter(member => isAlone || isShowing(member));
+  return members.length === 1 ? [...members] : members.filter(isShowing);
 }
 
 /** True if `members` leave no room for the display `deviceId`. */

@@ -7,12 +7,12 @@ import {
 import type {Session} from '../../timer';
 import {haltSession, isSameSession, mergeSessions} from '../mergeSessions';
 import type {MergeOptions} from '../mergeSessions';
-import {MAX_CLOCK_CORRECTION_MS} from '../protocol';
+import {MAX_CLOCK_CORRECTION_MS, SILENCE_TIMEOUT_MS} from '../protocol';
 import type {SessionClock} from '../sessionClock';
 import {createSessionRunner} from '../sessionRunner';
 import type {SessionRunner} from '../sessionRunner';
 import type {Handshake} from './connection';
-import {isConnected, isShowing} from './groupMember';
+import {hasLostAllPages, isConnected, isShowing} from './groupMember';
 import type {GroupMember} from './groupMember';
 
 interface GroupSessionOptions {
@@ -82,6 +82,19 @@ export function createGroupSession(options: GroupSessionOptions) {
     }
   }
 
+  /**
+   * The controller's own server confirms a command before it can know that its
+   * pages are gone. A page that missed it must not return to a running clock.
+   */
+  function holdCopy(own: Session): Session {
+    const nowMs = getNowMs();
+    const held = isolateSession(own, nowMs);
+    const isUnseen =
+      hasLostAllPages(getMembers()) &&
+      nowMs - own.changedAtMs <= SILENCE_TIMEOUT_MS;
+    return isUnseen && isRunning(held) ? haltSession(held, nowMs) : held;
+  }
+
   function getHandshakePriority(
     member: GroupMember,
     incoming: Session,
@@ -145,6 +158,7 @@ export function createGroupSession(options: GroupSessionOptions) {
     /** Holds the copy as the displays hold theirs while none is connected. */
     updateIsolation() {
       const members = getMembers();
+      members.filter(isShowing).forEach(member => (member.hasShown = true));
       const hasShowingMember = members.some(isShowing);
       const own = getSession();
       if (!own || hasShowingMember === hadShowingMember) {
@@ -155,9 +169,7 @@ export function createGroupSession(options: GroupSessionOptions) {
       const isHeld =
         !hasShowingMember &&
         (members.length > 1 || members.some(member => member.isHeadless));
-      setSession(
-        isHeld ? isolateSession(own, getNowMs()) : {...own, isIsolated: false},
-      );
+      setSession(isHeld ? holdCopy(own) : {...own, isIsolated: false});
     },
 
     /** Sends `sync` to every connected display that differs. */
