@@ -1,10 +1,15 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 
 export const styles = StyleSheet.create({
-  // The margin and padding leave room for the cards' shadows.
-  devices: {flex: 1, marginHorizontal: -spacing.md},
-  devicesContent: {gap: spacing.md, padding: spacing.md},
+  // Rounded, so that a card still looks whole where the list is cut off.
+  devices: {
+    flex: 1,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    borderRadius: radii.card,
+  },
+  devicesContent: {gap: spacing.md},
   summary: {paddingVertical: spacing.sm},
   actionRow: {
     flexDirection: 'row',
