@@ -61,8 +61,11 @@ export async function startRuntime(services: Services) {
   };
   await ensureIdentity(context);
   restoreSavedTimer(context);
-  if (records.getUnreadableKeys().length > 0) {
-    notices.publish(createReadFailureNotice(records.getUnreadableKeys()));
+  const unreadableKeys = records.getUnreadableKeys();
+  if (unreadableKeys.length > 0) {
+    notices.publish(
+      createReadFailureNotice(unreadableKeys, records.hasProtectedRecord()),
+    );
   }
 
   const player = createCuePlayer({
@@ -82,6 +85,7 @@ export async function startRuntime(services: Services) {
     startLinkEffects(context, {...actions, retryLinks}),
     startTurnHapticsEffect(context),
     watchBridge.stop,
+    records.cancelRetry,
   );
   if (store.getState().resume.saved?.role === 'display') {
     actions.resumeSavedTimer();

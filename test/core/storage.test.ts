@@ -92,6 +92,22 @@ describe.each([
   });
 });
 
+test('several unreadable records are listed in one notice', async () => {
+  const phone = await launchDevice(
+    createStoredDevice({
+      'linelight:settings': '',
+      'linelight:formats': '',
+      'linelight:devices': '',
+    }),
+  );
+
+  expect(phone.notices).toEqual([
+    expect.stringContaining(
+      'your settings, your custom formats and the remembered devices.',
+    ),
+  ]);
+});
+
 test('one invalid custom format does not cost the others', async () => {
   const text = version1['linelight:formats'].replace('Club night', '');
 
@@ -112,6 +128,17 @@ test('a record that the storage fails to read is not overwritten', async () => {
   expect(device.storage.items.get('linelight:formats')).toBe(
     version1['linelight:formats'],
   );
+});
+
+test('the notice of a failed read says that changes are not saved', async () => {
+  const device = createStoredDevice();
+  device.storage.startFailing('read', /settings/);
+
+  const phone = await launchDevice(device);
+
+  expect(phone.notices).toEqual([
+    expect.stringContaining('or the change is not saved'),
+  ]);
 });
 
 test('a corrupt record that cannot be backed up is not overwritten', async () => {
@@ -157,6 +184,43 @@ describe('a failed write', () => {
     phone.device.storage.stopFailing();
 
     expect(await phone.saveFormat(CLUB_FORMAT)).toBe(true);
+  });
+
+  test('of a setting is retried until the storage works', async () => {
+    const phone = await launchDevice();
+    phone.device.storage.startFailing('write');
+    phone.updateSettings({soundMode: 'silent'});
+    await advanceSeconds(60);
+
+    phone.device.storage.stopFailing();
+    await advanceSeconds(5);
+
+    const {settings} = (await relaunch(phone)).getState();
+    expect(settings.soundMode).toBe('silent');
+  });
+
+  test('of a session is retried with its latest state', async () => {
+    const phone = await launchSimpleMode();
+    phone.device.storage.startFailing('write');
+    await phone.send({type: 'skipToEnd', endIndex: 3});
+    await phone.send({type: 'skipToEnd', endIndex: 7});
+
+    phone.device.storage.stopFailing();
+    await advanceSeconds(5);
+
+    const {resume} = (await relaunch(phone)).getState();
+    expect(resume.saved?.session.endIndex).toBe(7);
+  });
+
+  test('of a format is not retried, since the save was refused', async () => {
+    const phone = await launchDevice();
+    phone.device.storage.startFailing('write');
+    await phone.saveFormat(CLUB_FORMAT);
+
+    phone.device.storage.stopFailing();
+    await advanceSeconds(10);
+
+    expect(getFormatNames(await relaunch(phone))).toEqual([]);
   });
 
   test('is reported once, not at every phase', async () => {

@@ -1,6 +1,7 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {getStoredState, persistReducer} from 'redux-persist';
 import type {PersistConfig, PersistedState} from 'redux-persist';
+import {createRestartableTimer} from '../../network';
 import type {Services} from '../../services';
 import type {ParsedRecord, StoredFields} from './recordSchemas';
 
@@ -8,6 +9,8 @@ import type {ParsedRecord, StoredFields} from './recordSchemas';
 const STORAGE_VERSION = 1;
 
 const KEY_PREFIX = 'linelight:';
+
+const RETRY_INTERVAL_MS = 5000;
 
 export type RecordKey =
   'settings' | 'identity' | 'formats' | 'devices' | 'resume';
@@ -24,8 +27,20 @@ export function createRecordStorage(
   /** Records with no copy elsewhere, which a write would destroy. */
   const protectedKeys = new Set<RecordKey>();
   const storedTexts = new Map<RecordKey, string | null>();
+  /** redux-persist writes a record only when it changes, so a retry needs these. */
+  const latestTexts = new Map<RecordKey, string>();
+  const retryTimer = createRestartableTimer(clock);
+
+  function retryWrites() {
+    latestTexts.forEach((text, key) => {
+      if (unsavedKeys.has(key)) {
+        void writeRecord(key, text);
+      }
+    });
+  }
 
   async function writeRecord(key: RecordKey, text: string) {
+    latestTexts.set(key, text);
     if (text === storedTexts.get(key)) {
       unsavedKeys.delete(key);
       return;
@@ -39,6 +54,9 @@ export function createRecordStorage(
       unsavedKeys.delete(key);
     } catch {
       storedTexts.delete(key);
+      if (!protectedKeys.has(key)) {
+        retryTimer.start(RETRY_INTERVAL_MS, retryWrites);
+      }
       // Reported once, and not again at every phase of a running timer.
       if (!unsavedKeys.has(key)) {
         unsavedKeys.add(key);
@@ -105,7 +123,12 @@ export function createRecordStorage(
 
     getUnreadableKeys: (): readonly RecordKey[] => unreadableKeys,
 
+    /** True if some record cannot be written during this launch. */
+    hasProtectedRecord: () => protectedKeys.size > 0,
+
     /** False if the last write of this record failed. */
     isSaved: (key: RecordKey) => !unsavedKeys.has(key),
+
+    cancelRetry: retryTimer.cancel,
   };
 }

@@ -9,12 +9,21 @@ const RECORD_NAMES: Record<RecordKey, string> = {
   resume: 'the round in progress',
 };
 
-export function createReadFailureNotice(keys: readonly RecordKey[]): Notice {
-  const names = keys.map(key => RECORD_NAMES[key]).join(' and ');
+export function createReadFailureNotice(
+  keys: readonly RecordKey[],
+  hasProtectedRecord: boolean,
+): Notice {
+  const names = keys
+    .map(key => RECORD_NAMES[key])
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ' and ');
+  const advice = hasProtectedRecord
+    ? ' Restart the app before you change it, or the change is not saved.'
+    : '';
   return {
     tone: 'error',
     title: 'Some saved data could not be read',
-    message: `This affects ${names}. Nothing was deleted, and everything else has loaded.`,
+    message: `This affects ${names}.${advice} Nothing was deleted, and everything else has loaded.`,
   };
 }
 
