@@ -7,6 +7,7 @@ import {
   launchDisplay,
   launchPair,
   pairDevices,
+  relaunch,
 } from './launchDevice';
 import type {LaunchedDevice} from './launchDevice';
 
@@ -70,6 +71,47 @@ test('a display that never had a controller does not return to pairing', async (
   await advanceSeconds(265);
 
   expect(isPairingVisible(display)).toBe(false);
+});
+
+describe('a display that restarts during an emergency', () => {
+  async function restartInEmergency() {
+    const {display, controller} = await launchPair();
+    await controller.send({type: 'start'});
+    await controller.send({type: 'emergency'});
+    const restarted = await relaunch(display, 5);
+    await advanceSeconds(5);
+    return {display: restarted, controller};
+  }
+
+  test('shows STOP, not the pairing screen', async () => {
+    const {display} = await restartInEmergency();
+
+    expect(display.getView()?.phaseLabel).toBe('STOP');
+    expect(isPairingVisible(display)).toBe(false);
+  });
+
+  test('is cleared by its controller after "Show pairing"', async () => {
+    const {display, controller} = await restartInEmergency();
+
+    display.showPairing();
+    await advanceSeconds(5);
+    await controller.send({type: 'clearEmergency'});
+
+    expect(display.getView()?.phaseLabel).toBe('PAUSED');
+  });
+
+  test('is found by its controller once it is cleared on the display', async () => {
+    const {display, controller} = await restartInEmergency();
+
+    await display.send({type: 'clearEmergency'});
+    await advanceSeconds(5);
+
+    expect(controller.getState().timer.displays).toMatchObject([
+      {status: 'connected'},
+    ]);
+    expect(controller.getView()?.phaseLabel).toBe('PAUSED');
+    expect(isPairingVisible(display)).toBe(false);
+  });
 });
 
 test('an arena shows the pairing screen until both sides have joined', async () => {

@@ -60,11 +60,29 @@ export function startPairingVisibilityEffect({
     return hadController && !hasController && !selectIsUrgent(state);
   }
 
+  let hasRestartedInEmergency = false;
+
+  /** STOP replaces the pairing screen of a restart, which follows once it is cleared. */
+  function selectIsDeferredPairingDue(state: RootState): boolean {
+    const {role, session, isRestored} = state.timer;
+    const isEmergency = session?.isEmergency === true;
+    const isAwaitingController =
+      role === 'display' && !selectHasController(state);
+    const isDue =
+      hasRestartedInEmergency && isAwaitingController && !isEmergency;
+    hasRestartedInEmergency =
+      isAwaitingController &&
+      isEmergency &&
+      (hasRestartedInEmergency || isRestored);
+    return isDue;
+  }
+
   return combineSubscriptions(
     addRule(selectIsUrgent, false),
     addRule(({timer}) => timer.session?.isEmergency === true, false),
     addRule(selectIsComplete, false),
     addRule(selectIsControllerMissing, true),
+    addRule(selectIsDeferredPairingDue, true),
     addRule(selectIsArenaUnfilled, true),
   );
 }
