@@ -1,4 +1,5 @@
 import {
+  HOLD,
   INDOOR,
   MATCH,
   runIndoorUntil,
@@ -6,6 +7,7 @@ import {
   START_MS,
 } from '../../test/timer/testTimer';
 import {
+  getDetailOrder,
   getNextControlsChangeMs,
   getOccasionalCommands,
   getPendingShooters,
@@ -37,6 +39,8 @@ test.each([
   ['Clear the emergency first', runTimer(INDOOR, 'emergency')],
   ['Set 1: A shoots first', runTimer(MATCH)],
   ['Give the turn to B', runTimer(MATCH, 'start', 15)],
+  ['Begin the drill', runTimer(HOLD)],
+  ['Go on with hold 2', runTimer(HOLD, 'start', 25, 'stop')],
 ])('the caption can be "%s"', (expected, timer) => {
   expect(timer.controls.mainCaption).toBe(expected);
 });
@@ -91,4 +95,12 @@ test.each([
   expect(
     getPendingShooters(runTimer(INDOOR, 'start', seconds).session),
   ).toEqual(expected);
+});
+
+test.each([
+  [INDOOR, 2, ['AB', 'CD']],
+  [INDOOR, 3, ['CD', 'AB']],
+  [MATCH, 3, []],
+])('getDetailOrder follows the rotation (%#)', (format, endIndex, expected) => {
+  expect(getDetailOrder(runTimer(format).session, endIndex)).toEqual(expected);
 });

@@ -1,13 +1,13 @@
 /** Which controls apply, derived by trying each command on the session. */
 import {applyCommand} from './applyCommand';
 import type {Command, CommandType} from './commands';
-import {selectUpcomingEnd} from './ends';
+import {selectScoringEnd, selectUpcomingEnd} from './ends';
 import {isDrill} from './format';
 import {getEndNoun, getPositionName, getSessionNoun} from './labels';
 import {completePhase, getLastSecondStartMs} from './phases';
 import {getCurrentSegment, getSegments} from './segments';
 import {isEndOver, isRunning} from './session';
-import type {Session} from './session';
+import type {Detail, Session} from './session';
 
 export interface Controls {
   mainCommand: 'start' | 'next';
@@ -20,9 +20,11 @@ export interface Controls {
 }
 
 function describeCall(session: Session): string {
-  const {detail, side} = getCurrentSegment(session);
+  const {detail, side, stepNumber} = getCurrentSegment(session);
   if (isDrill(session.format)) {
-    return 'Begin the drill';
+    return stepNumber === 1
+      ? 'Begin the drill'
+      : `Go on with hold ${stepNumber}`;
   }
   if (side) {
     return `${getPositionName(session)}: ${side} shoots first`;
@@ -125,6 +127,11 @@ export function getPendingShooters(session: Session): string[] {
       durationMs > 0 ? (detail ?? side ?? []) : [],
     );
   return [...new Set(names)];
+}
+
+/** The details of scoring end `endIndex`, in order. Empty without a rotation. */
+export function getDetailOrder(session: Session, endIndex: number): Detail[] {
+  return selectScoringEnd(session, endIndex).detailOrder;
 }
 
 /** How many practice ends are planned and still to shoot. */

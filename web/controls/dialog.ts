@@ -1,10 +1,16 @@
 import {isRunning, type Command, type Session} from '../../src/timer';
 import {getElement, replaceChildren} from '../dom';
-import type {Menu} from './menus';
+import type {Choice, Menu, Stepper} from './menus';
 
 /** The phases of one running end are one subject; any command ends it. */
 function getSubjectKey(session: Session): string {
   return [session.id, session.seq, isRunning(session)].join();
+}
+
+function createButton(label = ''): HTMLButtonElement {
+  const button = document.createElement('button');
+  button.textContent = label;
+  return button;
 }
 
 /** It never covers the toolbar, so that Emergency stop stays within reach. */
@@ -20,8 +26,7 @@ export function createDialog(sendCommand: (command: Command) => void) {
     }
   }
 
-  function createChoiceButton([label, action]: Menu['choices'][number]) {
-    const button = document.createElement('button');
+  function bindChoice(button: HTMLButtonElement, [label, action]: Choice) {
     button.textContent = label;
     button.onclick = () => {
       if ('choices' in action) {
@@ -34,12 +39,34 @@ export function createDialog(sendCommand: (command: Command) => void) {
     return button;
   }
 
-  function open({title, message, choices}: Menu): void {
+  /** The buttons stay in the DOM as the value changes, and so keep the focus. */
+  function createStepperButtons(stepper: Stepper): HTMLButtonElement[] {
+    const {min, max, step, unit} = stepper;
+    const decreaseButton = createButton(`− ${step} ${unit}`);
+    const increaseButton = createButton(`+ ${step} ${unit}`);
+    const confirmButton = createButton();
+    confirmButton.className = 'primary is-wide';
+
+    function setValue(requestedValue: number): void {
+      const value = Math.min(max, Math.max(min, requestedValue));
+      decreaseButton.onclick = () => setValue(value - step);
+      increaseButton.onclick = () => setValue(value + step);
+      bindChoice(confirmButton, stepper.getChoice(value));
+    }
+
+    setValue(stepper.initialValue);
+    return [decreaseButton, increaseButton, confirmButton];
+  }
+
+  function open({title, message, choices, stepper}: Menu): void {
     const container = getElement('dialog-choices');
     getElement('dialog-title').textContent = title;
     getElement('dialog-message').textContent = message;
     container.className = message ? 'is-grid' : 'is-list';
-    replaceChildren(container, choices.map(createChoiceButton));
+    replaceChildren(container, [
+      ...(stepper ? createStepperButtons(stepper) : []),
+      ...choices.map(choice => bindChoice(createButton(), choice)),
+    ]);
     dialog.hidden = false;
     dialog.scrollTop = 0;
     // A second press of Enter must not confirm.

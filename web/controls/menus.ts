@@ -1,13 +1,17 @@
 /** What each dialog offers for a session. */
 import {
+  BREAK_MINUTES_RANGE,
   formatCount,
   getArrowCount,
   getArrowSec,
+  getDetailOrder,
   getEndNoun,
   getOccasionalCommands,
   getPendingShooters,
   getSessionNoun,
   isDrill,
+  RESTART_STEP_SEC,
+  SECONDS_RANGE,
   SIDES,
   type Command,
   type CommandType,
@@ -15,15 +19,27 @@ import {
 } from '../../src/timer';
 
 /** A button's label, and the command that it sends or the menu that it opens. */
-type Choice = [string, Command | Menu];
+export type Choice = [string, Command | Menu];
+
+/** A number that two buttons change, and the choice that confirms it. */
+export interface Stepper {
+  initialValue: number;
+  min: number;
+  max: number;
+  step: number;
+  unit: string;
+  getChoice(value: number): Choice;
+}
 
 export interface Menu {
   title: string;
   message: string;
   choices: Choice[];
+  stepper?: Stepper;
 }
 
-const BREAK_MINUTES = [1, 2, 5, 10, 15, 20, 30, 45, 60];
+const BREAK_MINUTES = [5, 10, 15, 30];
+const DEFAULT_BREAK_MINUTES = 20;
 const PRACTICE_END_COUNTS = [0, 1, 2, 3, 4, 5];
 
 function listNumbers(count: number): number[] {
@@ -34,8 +50,9 @@ function createSubmenu(
   title: string,
   message: string,
   choices: Choice[],
+  stepper?: Stepper,
 ): Choice {
-  return [title, {title, message, choices}];
+  return [title, {title, message, choices, stepper}];
 }
 
 export function getClearEmergencyMenu({emergencyIds}: Session): Menu {
@@ -77,14 +94,69 @@ function getFinishEndChoice(session: Session): Choice {
   );
 }
 
-function getJumpChoice({format}: Session): Choice {
+function getEndChoice(session: Session, endNumber: number): Choice {
+  const endIndex = endNumber - 1;
+  const details = getDetailOrder(session, endIndex);
+  const detailMenu: Menu = {
+    title: `Go to end ${endNumber}`,
+    message: `Its order is ${details.join(', then ')}.`,
+    choices: details.map(detail => [
+      `${detail} shoots next`,
+      {type: 'skipToEnd', endIndex, detail},
+    ]),
+  };
+  return [
+    String(endNumber),
+    details.length > 0 ? detailMenu : {type: 'skipToEnd', endIndex},
+  ];
+}
+
+function getJumpChoice(session: Session): Choice {
+  const {format} = session;
   return createSubmenu(
     `Go to another ${getEndNoun(format)}`,
     'The clock stops, and the line waits for Start.',
-    listNumbers(format.ends).map(number => [
-      String(number),
-      {type: 'skipToEnd', endIndex: number - 1},
+    listNumbers(format.ends).map(number => getEndChoice(session, number)),
+  );
+}
+
+function getAdjustedTimeChoice({remainingMsAtPause}: Session): Choice {
+  const frozenSec = Math.ceil(Math.round(remainingMsAtPause ?? 0) / 1000);
+  return createSubmenu(
+    'Restart with adjusted time',
+    `The clock stopped at ${frozenSec} s.`,
+    [],
+    {
+      ...SECONDS_RANGE,
+      initialValue: frozenSec,
+      step: RESTART_STEP_SEC,
+      unit: 's',
+      getChoice: remainingSec => [
+        `Restart with ${remainingSec} s`,
+        {type: 'restartWithTime', remainingSec},
+      ],
+    },
+  );
+}
+
+function getBreakChoice(): Choice {
+  return createSubmenu(
+    'Break',
+    'When it runs out, the line waits for Start.',
+    BREAK_MINUTES.map(minutes => [
+      `${minutes} min`,
+      {type: 'startBreak', minutes},
     ]),
+    {
+      ...BREAK_MINUTES_RANGE,
+      initialValue: DEFAULT_BREAK_MINUTES,
+      step: 1,
+      unit: 'min',
+      getChoice: minutes => [
+        `Break for ${minutes} min`,
+        {type: 'startBreak', minutes},
+      ],
+    },
   );
 }
 
@@ -106,6 +178,7 @@ function getChoicesByCommand(
         ]),
       ),
     ],
+    restartWithTime: [getAdjustedTimeChoice(session)],
     restartDetail: [['Restart from the walk-up', {type: 'restartDetail'}]],
     holdCollect: [['Hold for make-up arrows', {type: 'holdCollect'}]],
     cancelMakeUp: session.isAwaitingMakeUp
@@ -124,14 +197,7 @@ function getChoicesByCommand(
     shootOff: [['Shoot-off', {type: 'shootOff'}]],
     startBreak: [
       session.breakEndsAt === null
-        ? createSubmenu(
-            'Break',
-            'When it runs out, the line waits for Start.',
-            BREAK_MINUTES.map(minutes => [
-              `${minutes} min`,
-              {type: 'startBreak', minutes},
-            ]),
-          )
+        ? getBreakChoice()
         : ['End the break', {type: 'stop'}],
     ],
     skipToEnd: [getFinishEndChoice(session)],

@@ -169,7 +169,8 @@
   margin: 0.2rem;
 }
 
-#dialog .is-list button {
+#dialog .is-list button,
+#dialog .is-wide {
   flex-basis: 100%;
 }
 
