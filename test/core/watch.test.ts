@@ -182,6 +182,21 @@ test('the watch shows a practice end', async () => {
   expect(watch.getLastState()?.progressLabel).toBe('Practice 1');
 });
 
+test.each([
+  ['End 1 · then make-up', 0],
+  ['End 1 · make-up', 220],
+])(
+  'with the collect signal held, the watch shows "%s"',
+  async (expected, elapsedSec) => {
+    const {phone, watch} = await launchShootingWithWatch();
+
+    await phone.send({type: 'holdCollect'});
+    await advanceSeconds(elapsedSec);
+
+    expect(watch.getLastState()).toMatchObject({progressLabel: expected});
+  },
+);
+
 test('the watch shows a break in minutes', async () => {
   const {phone, watch} = await launchWithWatch();
 

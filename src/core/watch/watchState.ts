@@ -40,6 +40,9 @@ function getProgressLabel(session: Session, view: TimerView): string {
     const seconds = getCountdownSec(waitingSide.countdown, 0);
     return `${positionName} · ${waitingSide.side} has ${seconds} s`;
   }
+  if (session.isCollectHeld) {
+    return `${positionName} · then make-up`;
+  }
   const isMakeUp = session.isAwaitingMakeUp || session.makeUpArrowCount > 0;
   return isMakeUp && !isEndOver(session)
     ? `${positionName} · make-up`
