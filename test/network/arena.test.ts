@@ -74,5 +74,6 @@ describe('an arena with two displays', () => {
     await run(1);
 
     expect(first.session).toMatchObject({arenaTurn: 'A', isIsolated: true});
+    expect(remoteA.failures).toEqual(['holding']);
   });
 });

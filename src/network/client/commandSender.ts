@@ -9,11 +9,13 @@ import type {DisplayLink} from './displayLink';
 const CONFIRMATION_TIMEOUT_MS = 1500;
 const MAX_RESEND_COUNT = 3;
 
-export type CommandFailure = Refusal | 'unconfirmed' | 'no page' | 'not shown';
+export type CommandFailure =
+  Refusal | 'unconfirmed' | 'no page' | 'not shown' | 'holding';
 
 export const COMMAND_FAILURE_MESSAGES: Record<CommandFailure, string> = {
   ...REFUSAL_MESSAGES,
   unconfirmed: 'No display confirmed that press. Check the connection.',
+  holding: 'The display has lost the director’s remote, and waits for it.',
   'no page':
     'No computer or TV is connected. Open this phone’s address there first.',
   'not shown':
@@ -108,7 +110,9 @@ export function createCommandSender(options: CommandSenderOptions) {
     } else if (pending.links.size === 0) {
       confirmationTimer.cancel();
       pending = null;
-      onFailure(parseFailure(message));
+      // A display that is holding answers `stale`, although nobody pressed first.
+      const isHolding = message === 'stale' && getSession()?.isIsolated;
+      onFailure(isHolding ? 'holding' : parseFailure(message));
     }
   }
 
