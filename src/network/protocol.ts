@@ -35,7 +35,7 @@ export const REFUSED_MESSAGES = {
   'too many attempts': 'Too many wrong codes. Wait a minute and try again.',
   'too many pages': `This display already serves ${MAX_PAGE_COUNT} computers or TVs.`,
   removed:
-    'This device was removed on the display. It can link again after a minute. To be quicker, close the pairing screen there and choose Show pairing.',
+    'This device was removed on the display. It can link again after a minute. To be quicker, close the pairing screen there, then tap Pairing.',
   'protocol version':
     'The display runs another version of Linelight. Update both devices.',
   'invalid hello': 'The display did not understand this device.',

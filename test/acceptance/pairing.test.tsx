@@ -229,7 +229,7 @@ describe('a refusal names its cause and offers a way forward', () => {
     const {display, remote} = await retryAfterRemoval();
 
     expect(
-      remote.getByText(/close the pairing screen there and choose Show/),
+      remote.getByText(/close the pairing screen there, then tap Pairing/),
     ).toBeVisible();
     await pressAll(display, 'Close pairing', 'Show pairing');
     await pressAndWaitForLink(remote, 'Try again');
