@@ -179,6 +179,18 @@ describe('a break', () => {
   });
 });
 
+test('a paused drill can start over', async () => {
+  const {page, waitForSession} = await startControllingPage(
+    BUILT_IN_FORMATS.hold,
+    {type: 'start'},
+    {type: 'pause'},
+  );
+
+  await chooseFromMore(page, 'Start over');
+
+  await waitForSession({state: 'idle', segmentIndex: 0});
+});
+
 test('practice ends can be set', async () => {
   const {page, waitForSession} = await startControllingPage(INDOOR);
 

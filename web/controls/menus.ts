@@ -1,20 +1,33 @@
 /** What each dialog offers for a session. */
 import {
+  BREAK_MESSAGE,
   BREAK_MINUTES_RANGE,
+  BREAK_PRESET_MINUTES,
+  describeArrowTime,
+  describeJump,
+  describeMakeUp,
   formatCount,
   getArrowCount,
-  getArrowSec,
+  getClearEmergencyConfirmation,
   getDetailOrder,
-  getEndNoun,
+  getFinishEarlyConfirmation,
+  getFinishEndConfirmation,
+  getFinishEndLabel,
+  getFrozenSec,
+  getJumpLabel,
+  getMakeUpLabel,
+  getMoreOptions,
   getOccasionalCommands,
-  getPendingShooters,
-  getSessionNoun,
-  isDrill,
+  getOpponent,
+  isFinishEndOffered,
+  isJumpOffered,
+  NO_MAKE_UP_LABEL,
+  PRACTICE_MESSAGE,
   RESTART_STEP_SEC,
   SECONDS_RANGE,
-  SIDES,
   type Command,
-  type CommandType,
+  type Confirmation,
+  type MoreOption,
   type Session,
 } from '../../src/timer';
 
@@ -38,7 +51,6 @@ export interface Menu {
   stepper?: Stepper;
 }
 
-const BREAK_MINUTES = [5, 10, 15, 30];
 const DEFAULT_BREAK_MINUTES = 20;
 const PRACTICE_END_COUNTS = [0, 1, 2, 3, 4, 5];
 
@@ -55,43 +67,37 @@ function createSubmenu(
   return [title, {title, message, choices, stepper}];
 }
 
-export function getClearEmergencyMenu({emergencyIds}: Session): Menu {
-  return {
-    title: 'Clear the emergency?',
-    message:
-      'Check that the range is safe. The clock stays stopped until you press Start.',
-    choices: [['Clear emergency', {type: 'clearEmergency', emergencyIds}]],
-  };
+function createConfirmationMenu({
+  title,
+  message,
+  confirmLabel,
+  command,
+}: Confirmation): Menu {
+  return {title, message, choices: [[confirmLabel, command]]};
 }
 
-export function getMakeUpMenu({format}: Session): Menu {
+function getMakeUpMenu(session: Session): Menu {
   return {
     title: 'Make-up arrows',
-    message: `A walk-up, then ${getArrowSec(format)} s for each arrow.`,
+    message: describeMakeUp(session),
     choices: [
-      ...listNumbers(format.arrowsPerEnd).map((arrowCount): Choice => [
-        `Give ${formatCount(arrowCount, 'arrow')}`,
+      ...listNumbers(session.format.arrowsPerEnd).map((arrowCount): Choice => [
+        getMakeUpLabel(arrowCount),
         {type: 'makeUp', arrowCount},
       ]),
-      ['No make-up: collect', {type: 'cancelMakeUp'}],
+      [NO_MAKE_UP_LABEL, {type: 'cancelMakeUp'}],
     ],
   };
 }
 
-function getFinishEndChoice(session: Session): Choice {
-  const {format} = session;
-  const shooters = getPendingShooters(session).join(' and ');
-  const hasMakeUp = session.isCollectHeld || session.isAwaitingMakeUp;
-  const warnings = [
-    shooters && `Still to shoot: ${shooters}.`,
-    hasMakeUp && 'The make-up arrows will not be shot.',
-    'Three signals will sound, so be sure that nobody is shooting.',
-  ];
-  return createSubmenu(
-    `Finish this ${isDrill(format) ? 'drill' : getEndNoun(format)}`,
-    warnings.filter(Boolean).join(' '),
-    [['Finish and collect', {type: 'skipToEnd'}]],
-  );
+/** The menu that the main button opens when the line needs a decision. */
+export function getDecisionMenu(
+  session: Session,
+  dialogName: 'clearEmergency' | 'makeUp',
+): Menu {
+  return dialogName === 'makeUp'
+    ? getMakeUpMenu(session)
+    : createConfirmationMenu(getClearEmergencyConfirmation(session));
 }
 
 function getEndChoice(session: Session, endNumber: number): Choice {
@@ -111,17 +117,36 @@ function getEndChoice(session: Session, endNumber: number): Choice {
   ];
 }
 
-function getJumpChoice(session: Session): Choice {
-  const {format} = session;
+function getSkipChoices(session: Session): Choice[] {
+  const choices: Choice[] = [];
+  if (isFinishEndOffered(session)) {
+    const menu = createConfirmationMenu(getFinishEndConfirmation(session));
+    choices.push([getFinishEndLabel(session), menu]);
+  }
+  if (isJumpOffered(session)) {
+    const endChoices = listNumbers(session.format.ends).map(endNumber =>
+      getEndChoice(session, endNumber),
+    );
+    choices.push(
+      createSubmenu(getJumpLabel(session), describeJump(session), endChoices),
+    );
+  }
+  return choices;
+}
+
+function getUnshotArrowsChoice(session: Session): Choice {
   return createSubmenu(
-    `Go to another ${getEndNoun(format)}`,
-    'The clock stops, and the line waits for Start.',
-    listNumbers(format.ends).map(number => getEndChoice(session, number)),
+    'Restart with unshot arrows',
+    `${describeArrowTime(session)}.`,
+    listNumbers(getArrowCount(session)).map(arrowCount => [
+      formatCount(arrowCount, 'arrow'),
+      {type: 'restartWithArrows', arrowCount},
+    ]),
   );
 }
 
-function getAdjustedTimeChoice({remainingMsAtPause}: Session): Choice {
-  const frozenSec = Math.ceil(Math.round(remainingMsAtPause ?? 0) / 1000);
+function getAdjustedTimeChoice(session: Session): Choice {
+  const frozenSec = getFrozenSec(session);
   return createSubmenu(
     'Restart with adjusted time',
     `The clock stopped at ${frozenSec} s.`,
@@ -139,11 +164,35 @@ function getAdjustedTimeChoice({remainingMsAtPause}: Session): Choice {
   );
 }
 
-function getBreakChoice(): Choice {
+function getRestartChoices(session: Session): Choice[] {
+  const commands = getOccasionalCommands(session);
+  return [
+    ...(commands.includes('restartWithArrows')
+      ? [getUnshotArrowsChoice(session)]
+      : []),
+    ...(commands.includes('restartWithTime')
+      ? [getAdjustedTimeChoice(session)]
+      : []),
+    ['Restart from the walk-up', {type: 'restartDetail'}],
+  ];
+}
+
+function getPracticeChoice(title: string): Choice {
   return createSubmenu(
-    'Break',
-    'When it runs out, the line waits for Start.',
-    BREAK_MINUTES.map(minutes => [
+    title,
+    PRACTICE_MESSAGE,
+    PRACTICE_END_COUNTS.map(endCount => [
+      formatCount(endCount, 'end'),
+      {type: 'practice', endCount},
+    ]),
+  );
+}
+
+function getBreakChoice(title: string): Choice {
+  return createSubmenu(
+    title,
+    BREAK_MESSAGE,
+    BREAK_PRESET_MINUTES.map(minutes => [
       `${minutes} min`,
       {type: 'startBreak', minutes},
     ]),
@@ -160,64 +209,41 @@ function getBreakChoice(): Choice {
   );
 }
 
-function getChoicesByCommand(
-  session: Session,
-): Partial<Record<CommandType, Choice[]>> {
-  const {format} = session;
-  return {
-    chooseFirstSide: SIDES.filter(side => side !== session.firstSide).map(
-      side => [`${side} shoots first`, {type: 'chooseFirstSide', side}],
-    ),
-    restartWithArrows: [
-      createSubmenu(
-        'Restart with unshot arrows',
-        `${getArrowSec(format)} s for each arrow.`,
-        listNumbers(getArrowCount(session)).map(arrowCount => [
-          formatCount(arrowCount, 'arrow'),
-          {type: 'restartWithArrows', arrowCount},
-        ]),
-      ),
-    ],
-    restartWithTime: [getAdjustedTimeChoice(session)],
-    restartDetail: [['Restart from the walk-up', {type: 'restartDetail'}]],
-    holdCollect: [['Hold for make-up arrows', {type: 'holdCollect'}]],
-    cancelMakeUp: session.isAwaitingMakeUp
-      ? [['Make-up arrows', getMakeUpMenu(session)]]
-      : [['Cancel make-up arrows', {type: 'cancelMakeUp'}]],
-    practice: [
-      createSubmenu(
-        'Practice ends',
-        'Scoring starts after the last one.',
-        PRACTICE_END_COUNTS.map(endCount => [
-          formatCount(endCount, 'end'),
-          {type: 'practice', endCount},
-        ]),
-      ),
-    ],
-    shootOff: [['Shoot-off', {type: 'shootOff'}]],
-    startBreak: [
-      session.breakEndsAt === null
-        ? getBreakChoice()
-        : ['End the break', {type: 'stop'}],
-    ],
-    skipToEnd: [getFinishEndChoice(session)],
-    finish: [
-      createSubmenu(
-        `Finish the ${getSessionNoun(format)} early`,
-        `The remaining ${getEndNoun(format)}s will not be shot.`,
-        [['Finish', {type: 'finish'}]],
-      ),
-    ],
-  };
+function getFirstSideChoices(session: Session): Choice[] {
+  const side = getOpponent(session.firstSide);
+  return getOccasionalCommands(session).includes('chooseFirstSide')
+    ? [[`${side} shoots first`, {type: 'chooseFirstSide', side}]]
+    : [];
+}
+
+function getOptionChoices(session: Session, option: MoreOption): Choice[] {
+  const {title} = option;
+  switch (option.name) {
+    case 'restart':
+      return getRestartChoices(session);
+    case 'makeUp':
+      return [[title, getMakeUpMenu(session)]];
+    case 'practice':
+      return [getPracticeChoice(title)];
+    case 'break':
+      return [getBreakChoice(title)];
+    case 'skip':
+      return getSkipChoices(session);
+    case 'finishEarly':
+      return [
+        [title, createConfirmationMenu(getFinishEarlyConfirmation(session))],
+      ];
+    default:
+      return [[title, option.command]];
+  }
 }
 
 export function getMoreMenu(session: Session): Menu {
-  const choicesByCommand = getChoicesByCommand(session);
-  const choices = getOccasionalCommands(session).flatMap(
-    type => choicesByCommand[type] ?? [],
-  );
-  if (!session.isEmergency && !isDrill(session.format)) {
-    choices.push(getJumpChoice(session));
-  }
+  const choices = [
+    ...getFirstSideChoices(session),
+    ...getMoreOptions(session).flatMap(option =>
+      getOptionChoices(session, option),
+    ),
+  ];
   return {title: 'More', message: '', choices};
 }

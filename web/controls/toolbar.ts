@@ -2,47 +2,18 @@ import {createRestartableTimer} from '../../src/network/restartableTimer';
 import type {Clock} from '../../src/services';
 import {
   getControls,
+  getMainAction,
   getNextControlsChangeMs,
   isRunning,
   type Command,
-  type Controls,
   type Session,
 } from '../../src/timer';
 import {getElement} from '../dom';
 import {PAGE_NAME, type PageLink, type PageState} from '../pageLink';
 import {createDialog} from './dialog';
 import {bindKeyboard} from './keyboard';
-import {
-  getClearEmergencyMenu,
-  getMakeUpMenu,
-  getMoreMenu,
-  type Menu,
-} from './menus';
+import {getDecisionMenu, getMoreMenu, type Menu} from './menus';
 import {createToolbarVisibility} from './toolbarVisibility';
-
-interface MainAction {
-  label: string;
-  caption: string;
-  /** Null while the button is disabled. */
-  action: Command | Menu | null;
-}
-
-/** Start or Next; or, when the line needs a decision first, that decision. */
-function getMainAction(session: Session, controls: Controls): MainAction {
-  const caption = controls.mainCaption;
-  if (session.isEmergency) {
-    return {
-      label: 'Clear emergency',
-      caption: 'When the range is safe',
-      action: getClearEmergencyMenu(session),
-    };
-  }
-  if (session.isAwaitingMakeUp) {
-    return {label: 'Make-up arrows', caption, action: getMakeUpMenu(session)};
-  }
-  const action = controls.isMainEnabled ? {type: controls.mainCommand} : null;
-  return {label: controls.mainLabel, caption, action};
-}
 
 function describeLink({role, link, displayName}: PageState, session: Session) {
   const controller = link.peers.find(
@@ -69,7 +40,8 @@ export function createToolbar(
     () => dialog.isOpen() || isWaitingForStart,
   );
 
-  function bindButton(id: string, action: MainAction['action']): void {
+  /** A null `action` disables the button. */
+  function bindButton(id: string, action: Command | Menu | null): void {
     const button = getElement<HTMLButtonElement>(id);
     button.disabled = action === null;
     button.onclick = () => {
@@ -85,13 +57,16 @@ export function createToolbar(
     const nowMs = clock.getNowMs();
     const controls = getControls(session, nowMs);
     const main = getMainAction(session, controls);
+    const mainAction = main.dialogName
+      ? getDecisionMenu(session, main.dialogName)
+      : {type: controls.mainCommand};
     const moreMenu = getMoreMenu(session);
     getElement('main').setAttribute('aria-label', main.label);
     getElement('main-label').textContent = main.label;
     getElement('main-caption').textContent = isOnline
       ? main.caption
       : 'The phone is not connected';
-    bindButton('main', isOnline ? main.action : null);
+    bindButton('main', isOnline && main.isEnabled ? mainAction : null);
     bindButton(
       'pause',
       isOnline && controls.isPauseEnabled ? {type: 'pause'} : null,

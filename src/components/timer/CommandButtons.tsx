@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useControls} from '../../hooks';
+import {getMainAction} from '../../timer';
 import {PauseIcon, SquareIcon} from '../icons';
 import {ControlTile} from './ControlTile';
 import {DoubleTapShield} from './DoubleTapShield';
@@ -13,7 +14,6 @@ interface CommandButtonProps {
   isOffline?: boolean;
 }
 
-/** Start or Next; or, when the line needs a decision first, that decision. */
 export function MainButton({
   panel,
   isOffline = false,
@@ -21,36 +21,22 @@ export function MainButton({
 }: CommandButtonProps & Pick<LargeButtonProps, 'size' | 'style'>) {
   const {session, sendCommand, openOverlay} = panel;
   const controls = useControls(session);
-  let action = {
-    label: controls.mainLabel as string,
-    caption: controls.mainCaption,
-    isDisabled: !controls.isMainEnabled,
-    onPress: () => sendCommand({type: controls.mainCommand}),
-  };
-  if (session.isEmergency) {
-    action = {
-      label: 'Clear emergency',
-      caption: 'When the range is safe',
-      isDisabled: false,
-      onPress: () => openOverlay('clearEmergency'),
-    };
-  } else if (session.isAwaitingMakeUp) {
-    action = {
-      label: 'Make-up arrows',
-      caption: controls.mainCaption,
-      isDisabled: false,
-      onPress: () => openOverlay('makeUp'),
-    };
-  }
+  const {label, caption, isEnabled, dialogName} = getMainAction(
+    session,
+    controls,
+  );
   return (
     <View>
       <LargeButton
         {...buttonProps}
-        {...action}
-        {...(isOffline && {
-          isDisabled: true,
-          caption: 'No display is connected',
-        })}
+        label={label}
+        caption={isOffline ? 'No display is connected' : caption}
+        isDisabled={isOffline || !isEnabled}
+        onPress={() =>
+          dialogName
+            ? openOverlay(dialogName)
+            : sendCommand({type: controls.mainCommand})
+        }
       />
       {/* The button of the sheet that has just closed was in this position. */}
       {!panel.overlay && <DoubleTapShield />}

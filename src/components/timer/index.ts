@@ -11,7 +11,6 @@ export {MirrorCard} from './MirrorCard';
 export {MutedNotice} from './MutedNotice';
 export {PairingContainer} from './pairing/PairingContainer';
 export {PeerRow} from './PeerRow';
-export {isSkipOffered} from './sheets/SkipSheet';
 export {TimerDialog} from './sheets/TimerDialog';
 export {TimerOverlays} from './sheets/TimerOverlays';
 export {TimerSheet} from './sheets/TimerSheet';

@@ -1,10 +1,15 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {EllipsisIcon, IconButton, SkipForwardIcon} from '../../components';
+import {
+  EllipsisIcon,
+  IconButton,
+  Notice,
+  SkipForwardIcon,
+  WrenchIcon,
+} from '../../components';
 import {
   ControlTile,
   EmergencyButton,
-  isSkipOffered,
   MainButton,
   MirrorCard,
   PauseAndStopTiles,
@@ -12,7 +17,7 @@ import {
   useRemoteLayout,
   type TimerPanel,
 } from '../../components/timer';
-import type {TimerView} from '../../timer';
+import {isSkipOffered, type TimerView} from '../../timer';
 import {styles} from './styles';
 
 interface ControllerViewProps {
@@ -40,6 +45,8 @@ export function ControllerView({
   const mainHeight = Math.round(
     bodyHeight * (isLandscape ? landscapeMainFraction : 0.18),
   );
+  const {isCollectHeld, isAwaitingMakeUp} = panel.session;
+  const hasHoldNotice = isCollectHeld && !isAwaitingMakeUp && !view.isEmergency;
   const buttonProps = {panel, isOffline, surface: 'light'} as const;
   const buttons = (
     <>
@@ -79,11 +86,19 @@ export function ControllerView({
       }
       buttons={buttons}>
       <MirrorCard view={view} width={statusWidth} height={mirrorHeight} />
-      {/* An emergency or an outage scrolls to the top, which names the displays affected. */}
+      {/* A new key scrolls to the top, where an emergency, an outage or a hold is reported. */}
       <ScrollView
-        key={`${view.isEmergency} ${hasOutage}`}
+        key={`${view.isEmergency} ${hasOutage} ${hasHoldNotice}`}
         style={styles.devices}
         contentContainerStyle={styles.devicesContent}>
+        {hasHoldNotice && (
+          <Notice
+            tone="info"
+            icon={WrenchIcon}
+            title="Holding for make-up arrows"
+            message="After this end the line waits on red."
+          />
+        )}
         {children}
       </ScrollView>
     </RemoteScreen>

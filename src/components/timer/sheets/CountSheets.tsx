@@ -2,26 +2,31 @@
 import {useState} from 'react';
 import {colors} from '../../../theme';
 import {
+  BREAK_MESSAGE,
   BREAK_MINUTES_RANGE,
+  BREAK_PRESET_MINUTES,
+  describeMakeUp,
   formatCount,
-  getArrowSec,
+  getMakeUpLabel,
   getPendingPracticeCount,
+  NO_MAKE_UP_LABEL,
   PRACTICE_ENDS_RANGE,
+  PRACTICE_MESSAGE,
 } from '../../../timer';
 import {AppText} from '../../content/AppText';
 import {Button} from '../../controls/Button';
 import {SegmentedControl} from '../../controls/SegmentedControl';
 import {Stepper} from '../../controls/Stepper';
-import {TimerSheet, type PanelProps} from './TimerSheet';
+import {TimerSheet, type TimerPanelProps} from './TimerSheet';
 
 const DEFAULT_PRACTICE_END_COUNT = 2;
 const DEFAULT_BREAK_MINUTES = 15;
-const BREAK_PRESETS = [5, 10, 15, 30].map(value => ({
+const BREAK_PRESETS = BREAK_PRESET_MINUTES.map(value => ({
   value,
   label: `${value} min`,
 }));
 
-export function MakeUpSheet({panel}: PanelProps) {
+export function MakeUpSheet({panel}: TimerPanelProps) {
   const {format} = panel.session;
   const [arrowCount, setArrowCount] = useState(1);
   return (
@@ -29,11 +34,11 @@ export function MakeUpSheet({panel}: PanelProps) {
       panel={panel}
       title="Make-up arrows"
       action={{
-        label: `Give ${formatCount(arrowCount, 'arrow')}`,
+        label: getMakeUpLabel(arrowCount),
         onPress: () => panel.sendCommand({type: 'makeUp', arrowCount}),
       }}>
       <AppText color={colors.textSecondary}>
-        {`A walk-up, then ${getArrowSec(format)} s for each arrow.`}
+        {describeMakeUp(panel.session)}
       </AppText>
       <Stepper
         label="Arrows"
@@ -43,7 +48,7 @@ export function MakeUpSheet({panel}: PanelProps) {
         onChange={setArrowCount}
       />
       <Button
-        label="No make-up: collect"
+        label={NO_MAKE_UP_LABEL}
         variant="outline"
         onPress={() => panel.sendCommand({type: 'cancelMakeUp'})}
       />
@@ -51,7 +56,7 @@ export function MakeUpSheet({panel}: PanelProps) {
   );
 }
 
-export function PracticeSheet({panel}: PanelProps) {
+export function PracticeSheet({panel}: TimerPanelProps) {
   const [endCount, setEndCount] = useState(
     getPendingPracticeCount(panel.session) || DEFAULT_PRACTICE_END_COUNT,
   );
@@ -66,9 +71,7 @@ export function PracticeSheet({panel}: PanelProps) {
             : `Set ${formatCount(endCount, 'practice end')}`,
         onPress: () => panel.sendCommand({type: 'practice', endCount}),
       }}>
-      <AppText color={colors.textSecondary}>
-        They run like any other end. Scoring starts after the last one.
-      </AppText>
+      <AppText color={colors.textSecondary}>{PRACTICE_MESSAGE}</AppText>
       <Stepper
         {...PRACTICE_ENDS_RANGE}
         label="Ends"
@@ -79,7 +82,7 @@ export function PracticeSheet({panel}: PanelProps) {
   );
 }
 
-export function BreakSheet({panel}: PanelProps) {
+export function BreakSheet({panel}: TimerPanelProps) {
   const [minutes, setMinutes] = useState(DEFAULT_BREAK_MINUTES);
   return (
     <TimerSheet
@@ -89,9 +92,7 @@ export function BreakSheet({panel}: PanelProps) {
         label: 'Start the break',
         onPress: () => panel.sendCommand({type: 'startBreak', minutes}),
       }}>
-      <AppText color={colors.textSecondary}>
-        When it runs out, the line waits for Start.
-      </AppText>
+      <AppText color={colors.textSecondary}>{BREAK_MESSAGE}</AppText>
       <SegmentedControl
         label="Usual lengths"
         options={BREAK_PRESETS}

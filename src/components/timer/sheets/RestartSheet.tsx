@@ -1,26 +1,20 @@
 import {useState} from 'react';
 import {
+  describeArrowTime,
   getArrowCount,
-  getArrowSec,
+  getFrozenSec,
   getOccasionalCommands,
-  getTimerView,
-  getCountdownSec,
   RESTART_STEP_SEC,
   SECONDS_RANGE,
   type Session,
 } from '../../../timer';
 import {RadioGroup} from '../../controls/RadioGroup';
 import {Stepper} from '../../controls/Stepper';
-import {TimerSheet, type PanelProps} from './TimerSheet';
-
-function getFrozenSec(session: Session): number {
-  const {countdown} = getTimerView(session);
-  return countdown ? getCountdownSec(countdown, session.phaseStartedAt) : 0;
-}
+import {TimerSheet, type TimerPanelProps} from './TimerSheet';
 
 function getChoices(session: Session) {
   const commands = getOccasionalCommands(session);
-  const shooter = session.currentDetail === 'none' ? 'time' : 'detail';
+  const repeatedNoun = session.currentDetail === 'none' ? 'time' : 'detail';
   const choices = [
     {
       value: 'start',
@@ -30,11 +24,11 @@ function getChoices(session: Session) {
     {
       value: 'restartWithArrows',
       label: 'Unshot arrows',
-      description: `${getArrowSec(session.format)} s for each arrow`,
+      description: describeArrowTime(session),
     },
     {
       value: 'restartDetail',
-      label: `Whole ${shooter} again`,
+      label: `Whole ${repeatedNoun} again`,
       description: 'From the walk-up',
     },
     {
@@ -50,7 +44,7 @@ function getChoices(session: Session) {
 
 type RestartType = ReturnType<typeof getChoices>[number]['value'];
 
-export function RestartSheet({panel}: PanelProps) {
+export function RestartSheet({panel}: TimerPanelProps) {
   const {session, sendCommand} = panel;
   const [type, setType] = useState<RestartType>('start');
   const [arrowCount, setArrowCount] = useState(1);

@@ -1,6 +1,6 @@
 import {Dialog, type DialogProps} from '../../overlay/Dialog';
 import {DoubleTapShield} from '../DoubleTapShield';
-import type {PanelProps} from './TimerSheet';
+import type {TimerPanelProps} from './TimerSheet';
 
 /**
  * A confirmation with Emergency stop fixed beneath it. It is centred, so that
@@ -8,12 +8,13 @@ import type {PanelProps} from './TimerSheet';
  */
 export function TimerDialog({
   panel,
+  onCancel = panel.closeOverlay,
   ...dialogProps
-}: PanelProps & Omit<DialogProps, 'onCancel'>) {
+}: TimerPanelProps & Omit<DialogProps, 'onCancel'> & {onCancel?(): void}) {
   return (
     <Dialog
       {...dialogProps}
-      onCancel={panel.closeOverlay}
+      onCancel={onCancel}
       onEmergency={panel.raiseEmergency}
       shield={<DoubleTapShield />}
     />

@@ -1,13 +1,17 @@
 import type {ReactNode} from 'react';
-import {getEndNoun, getSessionNoun} from '../../../timer';
+import {
+  getClearEmergencyConfirmation,
+  getFinishEarlyConfirmation,
+  getFinishEndConfirmation,
+} from '../../../timer';
+import {CommandDialog} from './CommandDialog';
 import {BreakSheet, MakeUpSheet, PracticeSheet} from './CountSheets';
 import {MoreSheet} from './MoreSheet';
 import {RestartSheet} from './RestartSheet';
-import {FinishEndDialog, SkipSheet} from './SkipSheet';
-import {TimerDialog} from './TimerDialog';
-import type {PanelProps} from './TimerSheet';
+import {SkipSheet} from './SkipSheet';
+import type {TimerPanelProps} from './TimerSheet';
 
-interface TimerOverlaysProps extends PanelProps {
+interface TimerOverlaysProps extends TimerPanelProps {
   /** The screen's own rows of the More sheet. */
   moreRows: ReactNode;
   /** Opens the Format Picker, which asks before it replaces a started session. */
@@ -20,7 +24,7 @@ export function TimerOverlays({
   moreRows,
   onChangeFormat,
 }: TimerOverlaysProps) {
-  const {session, overlay, sendCommand} = panel;
+  const {session, overlay} = panel;
 
   function changeFormat() {
     panel.closeOverlay();
@@ -36,8 +40,6 @@ export function TimerOverlays({
       );
     case 'skip':
       return <SkipSheet panel={panel} />;
-    case 'finishEnd':
-      return <FinishEndDialog panel={panel} />;
     case 'makeUp':
       return <MakeUpSheet panel={panel} />;
     case 'restart':
@@ -46,29 +48,28 @@ export function TimerOverlays({
       return <PracticeSheet panel={panel} />;
     case 'break':
       return <BreakSheet panel={panel} />;
+    case 'finishEnd':
+      return (
+        <CommandDialog
+          panel={panel}
+          confirmation={getFinishEndConfirmation(session)}
+        />
+      );
     case 'finishEarly':
       return (
-        <TimerDialog
+        <CommandDialog
           panel={panel}
-          title={`Finish the ${getSessionNoun(session.format)}?`}
-          message={`The remaining ${getEndNoun(session.format)}s will not be shot. A shoot-off can still follow.`}
-          confirmLabel="Finish"
-          onConfirm={() => sendCommand({type: 'finish'})}
+          confirmation={getFinishEarlyConfirmation(session)}
         />
       );
-    case 'clearEmergency': {
+    case 'clearEmergency':
       // An emergency that is raised while the dialog is open stays raised.
-      const {emergencyIds} = overlay.openedSession;
       return (
-        <TimerDialog
+        <CommandDialog
           panel={panel}
-          title="Clear the emergency?"
-          message="Check that the range is safe. The clock stays stopped until you press Start."
-          confirmLabel="Clear emergency"
-          onConfirm={() => sendCommand({type: 'clearEmergency', emergencyIds})}
+          confirmation={getClearEmergencyConfirmation(overlay.openedSession)}
         />
       );
-    }
     default:
       return null;
   }

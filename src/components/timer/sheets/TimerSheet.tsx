@@ -7,11 +7,11 @@ import {DoubleTapShield} from '../DoubleTapShield';
 import {EmergencyButton} from '../EmergencyButton';
 import type {TimerPanel} from '../useTimerPanel';
 
-export interface PanelProps {
+export interface TimerPanelProps {
   panel: TimerPanel;
 }
 
-interface TimerSheetProps extends PanelProps {
+interface TimerSheetProps extends TimerPanelProps {
   title: string;
   /** Never scrolls away, so that Emergency stop is not mistaken for it. */
   action?: {label: string; onPress(): void};

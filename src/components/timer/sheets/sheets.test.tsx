@@ -144,6 +144,19 @@ test('a match that is finished early can go to a shoot-off', async () => {
   expect(phone.getByText('SHOOT-OFF')).toBeOnTheScreen();
 });
 
+test.each(['Pause', 'Stop'])(
+  'a drill starts over at hold 1 after %s',
+  async buttonName => {
+    const phone = await startEnd(45_000, 'Hold drill');
+    await phone.press(buttonName);
+
+    await pressAll(phone, 'More', 'Start over');
+
+    expect(getText(phone, 'phase-label')).toBe('WAIT');
+    expect(getText(phone, 'end-number')).toBe('1');
+  },
+);
+
 describe('Skip to end', () => {
   test('goes to an end and a detail, and waits', async () => {
     const phone = await startEnd(20_000);
