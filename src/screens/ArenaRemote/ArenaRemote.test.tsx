@@ -117,3 +117,14 @@ describe('without a link', () => {
     expect(remote.getByText('Side B is taken')).toBeOnTheScreen();
   });
 });
+
+test('after the display restarts in an emergency, it says how to link again', async () => {
+  const {display, remote} = await startSet(1000);
+  await remote.press('Emergency stop');
+  await advanceTime(1000);
+
+  await display.restart();
+  await advanceTime(6000);
+
+  expect(remote.getByText(/tap Pairing on it/)).toBeOnTheScreen();
+});

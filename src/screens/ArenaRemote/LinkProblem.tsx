@@ -2,6 +2,13 @@ import {Button, Card, EmptyState, WifiOffIcon} from '../../components';
 import {LINK_FAILURE_MESSAGES, type LinkFailure} from '../../network';
 import type {Side} from '../../timer';
 
+const FAILURE_MESSAGES: Record<LinkFailure, string> = {
+  ...LINK_FAILURE_MESSAGES,
+  // The display has accepted this code before, so it has restarted since.
+  'Wrong code':
+    'The display has a new code. Ask the director to tap Pairing on it.',
+};
+
 interface LinkProblemProps {
   side: Side;
   failure: LinkFailure;
@@ -18,7 +25,7 @@ export function LinkProblem({side, failure, onReconnect}: LinkProblemProps) {
         title={
           failure === 'side taken' ? `Side ${side} is taken` : 'Connection lost'
         }
-        message={LINK_FAILURE_MESSAGES[failure]}>
+        message={FAILURE_MESSAGES[failure]}>
         <Button label="Reconnect" onPress={onReconnect} />
       </EmptyState>
     </Card>

@@ -97,6 +97,43 @@ test('a lost display can be reconnected', async () => {
   expect(getList().getByText('Connected')).toBeOnTheScreen();
 });
 
+test('a display that restarts in an emergency is listed with the way to link it', async () => {
+  const {display, controller, getList} = await linkController();
+  await controller.press('Emergency stop');
+  await advanceTime(1000);
+
+  await display.restart();
+  await advanceTime(6000);
+
+  expect(
+    getList().getByText('It has a new code. Tap Pairing on that display.'),
+  ).toBeOnTheScreen();
+});
+
+describe('a hold for make-up arrows', () => {
+  async function requestHold() {
+    const {controller} = await linkController();
+    await pressAll(controller, 'Start', 'More', 'Hold for make-up arrows');
+    return controller;
+  }
+
+  test('is confirmed during the first detail', async () => {
+    const controller = await requestHold();
+
+    expect(
+      controller.getByText('Holding for make-up arrows'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is no longer shown once it is cancelled', async () => {
+    const controller = await requestHold();
+
+    await pressAll(controller, 'More', 'Cancel make-up arrows');
+
+    expect(controller.queryByText('Holding for make-up arrows')).toBeNull();
+  });
+});
+
 test('without a display, Start is disabled and a display can be added', async () => {
   const {controller} = await linkController();
 

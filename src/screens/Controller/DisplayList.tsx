@@ -19,6 +19,10 @@ import {styles} from './styles';
 const MIN_COUNT_FOR_SUMMARY = 4;
 
 function describeState(display: DisplayInfo, view: TimerView): string {
+  // A listed display has accepted this code before, so it has restarted since.
+  if (display.failure === 'Wrong code') {
+    return 'It has a new code. Tap Pairing on that display.';
+  }
   if (display.failure && display.failure !== 'unreachable') {
     return LINK_FAILURE_MESSAGES[display.failure];
   }
