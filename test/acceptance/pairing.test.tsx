@@ -209,7 +209,7 @@ describe('a refusal names its cause and offers a way forward', () => {
     const {display, remote} = await openDisplayAndPairScreen();
     await chooseDisplay(remote);
     await pressAll(display, 'Show controls', 'More', 'Linked devices');
-    await pressAll(display, /^Remove Remote/, 'Close');
+    await pressAll(display, /^Remove Remote/, 'Remove', 'Close');
     await pressAll(remote, 'Back', 'Leave', 'Remote control');
     await chooseDisplay(remote);
     return {display, remote};

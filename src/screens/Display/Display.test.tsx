@@ -174,15 +174,33 @@ describe('pairing', () => {
   });
 });
 
-test('the operator can remove the controller', async () => {
-  const lan = createFakeLan();
-  const display = await openDisplay(lan, 'Left tablet');
-  await openRemote(lan, display);
+describe('removing the controller', () => {
+  async function requestRemoval() {
+    const lan = createFakeLan();
+    const display = await openDisplay(lan, 'Left tablet');
+    await openRemote(lan, display);
+    await pressAll(display, 'Show controls', 'More', 'Linked devices');
+    await display.press(/^Remove Director phone/);
+    return display;
+  }
 
-  await pressAll(display, 'Show controls', 'More', 'Linked devices');
-  await display.press(/^Remove Director phone/);
+  test('unlinks it after a confirmation', async () => {
+    const display = await requestRemoval();
 
-  expect(display.getByText('No linked devices')).toBeOnTheScreen();
+    await display.press('Remove');
+
+    expect(display.getByText('No linked devices')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled', async () => {
+    const display = await requestRemoval();
+
+    await display.press('Cancel');
+
+    expect(
+      display.getByRole('button', {name: /^Remove Director phone/}),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('leaving', () => {

@@ -1,7 +1,21 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {EmptyState, UsersIcon} from '../../components';
-import {PeerRow, TimerSheet, type TimerPanel} from '../../components/timer';
+import {
+  PeerRow,
+  TimerDialog,
+  TimerSheet,
+  type TimerPanel,
+} from '../../components/timer';
 import type {HostClient} from '../../network';
+
+const REMOVAL_MESSAGES: Record<HostClient['role'], string> = {
+  controller:
+    'It will no longer control this display, not even for an emergency stop.',
+  display: 'It will stop showing the timer.',
+  arena_remote:
+    'That archer will no longer be able to press Done or Emergency stop.',
+};
 
 interface LinkedDevicesSheetProps {
   panel: TimerPanel;
@@ -14,6 +28,22 @@ export function LinkedDevicesSheet({
   clients,
   onRemove,
 }: LinkedDevicesSheetProps) {
+  const [clientToRemove, setClientToRemove] = useState<HostClient | null>(null);
+  if (clientToRemove) {
+    return (
+      <TimerDialog
+        panel={panel}
+        title={`Remove ${clientToRemove.name}?`}
+        message={REMOVAL_MESSAGES[clientToRemove.role]}
+        confirmLabel="Remove"
+        onConfirm={() => {
+          onRemove(clientToRemove.deviceId);
+          setClientToRemove(null);
+        }}
+        onCancel={() => setClientToRemove(null)}
+      />
+    );
+  }
   return (
     <TimerSheet panel={panel} title="Linked devices">
       {clients.length === 0 && (
@@ -28,7 +58,7 @@ export function LinkedDevicesSheet({
           <PeerRow
             key={client.deviceId}
             peer={client}
-            onRemove={() => onRemove(client.deviceId)}
+            onRemove={() => setClientToRemove(client)}
           />
         ))}
       </View>
