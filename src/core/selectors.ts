@@ -41,7 +41,6 @@ export const selectLanAddresses = (state: RootState) =>
 export const selectNearbyDisplays = (state: RootState) =>
   state.system.nearbyDisplays;
 export const selectWatchStatus = (state: RootState) => state.system.watchStatus;
-export const selectHasVoice = (state: RootState) => state.system.hasVoice;
 /** True if the timer screens should warn that the volume is at zero. */
 export const selectIsMuted = (state: RootState) => state.system.isMuted;
 

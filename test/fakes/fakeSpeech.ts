@@ -14,6 +14,7 @@ export function createFakeSpeech() {
   let utterances: Utterance[] = [];
   let busyUntilMs = 0;
   let hasVoice = true;
+  let preparedLanguage: string | null = null;
 
   function getUtterances(): Utterance[] {
     return utterances.filter(({atMs}) => atMs <= getTestTimeMs());
@@ -25,7 +26,7 @@ export function createFakeSpeech() {
   }
 
   function createService(process: FakeProcess): Speech {
-    let preparedLanguage: string | null = null;
+    preparedLanguage = null;
     process.subscribeToState(state => state === 'killed' && emptyQueue());
     return {
       async prepare(language) {
@@ -49,6 +50,8 @@ export function createFakeSpeech() {
       /** Every phrase that has begun, in order, across restarts. */
       getUtterances,
       getPhrases: () => getUtterances().map(({text}) => text),
+      /** Null until the current process has prepared a voice. */
+      getPreparedLanguage: () => preparedLanguage,
       /** Takes effect at the next `prepare`. */
       setHasVoice(hasOfflineVoice: boolean) {
         hasVoice = hasOfflineVoice;

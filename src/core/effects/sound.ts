@@ -27,25 +27,6 @@ function selectAudibleSession(state: RootState): Session | null {
   return selectIsSoundingRole(state) && isCertain ? session : null;
 }
 
-function startVoiceEffect({services, store}: CoreContext): Unsubscribe {
-  return runWhileSelected(
-    store,
-    ({settings}) => settings.soundMode === 'voice' && settings.voiceLang,
-    language => {
-      let isCurrent = true;
-      void services.speech.prepare(language).then(hasVoice => {
-        if (isCurrent) {
-          store.dispatch(systemChanged({hasVoice}));
-        }
-      });
-      return () => {
-        isCurrent = false;
-        store.dispatch(systemChanged({hasVoice: true}));
-      };
-    },
-  );
-}
-
 /** In silent mode too, since an emergency sounds there. */
 function startVolumeEffect({services, store}: CoreContext): Unsubscribe {
   function setMuted(isMuted: boolean) {
@@ -90,7 +71,6 @@ export function startSoundEffects(
     ),
     observeStore(store, selectAudibleSession, updatePlayer),
     clock.subscribeToOffset(updatePlayer),
-    startVoiceEffect(context),
     startVolumeEffect(context),
   );
 }

@@ -22,8 +22,6 @@ interface SystemState {
   watchStatus: WatchStatus;
   /** True if the watch app has been open lately, and not merely nearby. */
   isWatchInUse: boolean;
-  /** False if voice mode is on and the language has no offline voice. */
-  hasVoice: boolean;
   /** True while the open timer should be heard but the volume is at zero. */
   isMuted: boolean;
 }
@@ -34,7 +32,6 @@ const initialState: SystemState = {
   isSearching: false,
   watchStatus: 'absent',
   isWatchInUse: false,
-  hasVoice: true,
   isMuted: false,
 };
 

@@ -103,6 +103,30 @@ describe('sound', () => {
 
     expect(phone.getByText('No offline voice for English')).toBeOnTheScreen();
   });
+
+  describe('in voice mode, speech', () => {
+    async function relaunchInVoiceMode() {
+      const phone = await openSettings();
+      await phone.press('Voice', 'radio');
+      await phone.restart();
+      return phone;
+    }
+
+    test('is not prepared at launch', async () => {
+      const phone = await relaunchInVoiceMode();
+
+      expect(phone.device.speech.getPreparedLanguage()).toBeNull();
+    });
+
+    test('is prepared when a timer opens', async () => {
+      const phone = await relaunchInVoiceMode();
+
+      await phone.press('Simple mode');
+      await phone.press('Individual indoor');
+
+      expect(phone.device.speech.getPreparedLanguage()).toBe('en-GB');
+    });
+  });
 });
 
 describe('device name', () => {

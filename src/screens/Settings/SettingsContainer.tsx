@@ -1,7 +1,6 @@
 import {showToast} from '../../components';
 import {
   selectDeviceName,
-  selectHasVoice,
   selectRememberedDevices,
   selectSettings,
   selectWatchStatus,
@@ -9,6 +8,7 @@ import {
 import {useActions, useAppSelector, useServices} from '../../hooks';
 import type {ScreenProps} from '../routes';
 import {SettingsView} from './SettingsView';
+import {useHasVoice} from './useHasVoice';
 
 export function SettingsContainer({navigation}: ScreenProps<'Settings'>) {
   const actions = useActions();
@@ -39,7 +39,7 @@ export function SettingsContainer({navigation}: ScreenProps<'Settings'>) {
   return (
     <SettingsView
       settings={useAppSelector(selectSettings)}
-      hasVoice={useAppSelector(selectHasVoice)}
+      hasVoice={useHasVoice()}
       deviceName={useAppSelector(selectDeviceName)}
       rememberedDevices={useAppSelector(selectRememberedDevices)}
       watchStatus={useAppSelector(selectWatchStatus)}
