@@ -108,16 +108,23 @@ function Message(props: {Icon: LucideIcon; title: string; text: string}) {
 }
 
 export function Watch({deviceName}: {deviceName: string}) {
-  const {received, sendRequest} = usePhoneLink(deviceName);
+  const {received, isUnreachable, sendRequest} = usePhoneLink(deviceName);
   return (
     <section className="watch" aria-label="Watch" data-testid="watch">
       <div className="watch-face">
         {!received && (
-          <Message
-            Icon={Smartphone}
-            title="Phone unreachable"
-            text="Move closer and open Linelight on it."
-          />
+          <>
+            <Message
+              Icon={Smartphone}
+              title={isUnreachable ? 'Phone unreachable' : 'Connecting…'}
+              text="Move closer and open Linelight on the phone."
+            />
+            <button
+              className="watch-emergency"
+              onClick={() => sendRequest('emergency')}>
+              Emergency stop
+            </button>
+          </>
         )}
         {received?.state.hasSession === false && (
           <Message

@@ -1,9 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import type {WatchRequest, WatchState} from '../../src/core/watch/messages';
+import {
+  getStateLifetimeMs,
+  REFRESH_INTERVAL_MS,
+  UNREACHABLE_DELAY_MS,
+} from './linkTiming';
 import {openWatchChannel} from './watchChannel';
-
-const REFRESH_INTERVAL_MS = 2000;
-const UNREACHABLE_TIMEOUT_MS = 4500;
 
 export interface ReceivedState {
   state: WatchState;
@@ -25,9 +27,10 @@ function createRequest(
   return {type, seq, issuedAtMs: Math.round(sentAtMs + elapsedMs)};
 }
 
-/** `received` is null while the phone is unreachable. */
+/** `received` is null while there is no current state. */
 export function usePhoneLink(deviceName: string) {
   const [received, setReceived] = useState<ReceivedState | null>(null);
+  const [isUnreachable, setIsUnreachable] = useState(false);
   const sendRequestRef = useRef<(type: RequestType) => void>(null);
 
   useEffect(() => {
@@ -35,18 +38,29 @@ export function usePhoneLink(deviceName: string) {
     let latest: ReceivedState | null = null;
     let timeoutId: number | undefined;
 
+    function expireState() {
+      setReceived(null);
+      timeoutId = window.setTimeout(
+        () => setIsUnreachable(true),
+        UNREACHABLE_DELAY_MS,
+      );
+    }
+
     const sendRequest = (type: RequestType) =>
       channel.postMessage(JSON.stringify(createRequest(type, latest)));
     channel.onmessage = ({data}) => {
       latest = {state: JSON.parse(data), receivedAtMs: performance.now()};
       setReceived(latest);
+      setIsUnreachable(false);
       clearTimeout(timeoutId);
       timeoutId = window.setTimeout(
-        () => setReceived(null),
-        UNREACHABLE_TIMEOUT_MS,
+        expireState,
+        getStateLifetimeMs(latest.state),
       );
     };
     sendRequestRef.current = sendRequest;
+    // There is no state until the first answer.
+    expireState();
     sendRequest('refresh');
     const intervalId = setInterval(
       () => sendRequest('refresh'),
@@ -62,6 +76,7 @@ export function usePhoneLink(deviceName: string) {
 
   return {
     received,
+    isUnreachable,
     sendRequest: (type: RequestType) => sendRequestRef.current?.(type),
   };
 }

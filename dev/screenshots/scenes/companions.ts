@@ -82,6 +82,8 @@ export const COMPANION_SCENES: Scenes = {
       await stage.captureElement(watch, name);
     }
     await setConditions({watch: 'unreachable'});
+    await waitForText(page, 'Connecting');
+    await stage.captureElement(watch, 'connecting');
     await waitForText(page, 'Phone unreachable');
     await stage.captureElement(watch, 'unreachable');
   },

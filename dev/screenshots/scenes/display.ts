@@ -67,6 +67,7 @@ export const DISPLAY_SCENES: Scenes = {
       'more-ready': ['ready', 'More'],
       'more-paused': ['paused', 'More'],
       'more-match': ['match-ready', 'More'],
+      'more-drill': ['drill-paused', 'More'],
       practice: ['ready', 'More', 'Practice ends'],
       break: ['collect', 'More', 'Break'],
       skip: ['paused', 'More', 'Skip to end'],

@@ -16,6 +16,7 @@ const CONTROLLER_SESSIONS: SessionName[] = [
   'collect',
   'paused',
   'finished',
+  'make-up-hold',
   'make-up-wait',
   'make-up',
   'break',
