@@ -19,7 +19,6 @@ interface ListRowProps {
   /** Replaces the chevron. It is outside the pressable area, so it can be a button. */
   trailing?: ReactNode;
   onPress?(): void;
-  testID?: string;
 }
 
 /** A row of a `Card` with `isList`, or of a `Sheet`. */
@@ -31,7 +30,6 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  testID,
 }: ListRowProps) {
   const {width, fontScale} = useWindowDimensions();
   const isStacked = width < MIN_WIDTH_FOR_ROW * fontScale;
@@ -46,7 +44,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row} testID={testID}>
+    <View style={styles.row}>
       {onPress ? (
         <Pressable
           role="button"

@@ -41,7 +41,6 @@ interface ButtonProps {
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({
@@ -53,7 +52,6 @@ export function Button({
   isBusy = false,
   accessibilityLabel = label,
   style,
-  testID,
 }: ButtonProps) {
   const {fill, border, text} = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
@@ -63,7 +61,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      testID={testID}
+
       style={({pressed}) => [
         styles.button,
         {backgroundColor: fill, borderColor: border},

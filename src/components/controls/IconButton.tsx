@@ -15,7 +15,6 @@ interface IconButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({
@@ -24,7 +23,6 @@ export function IconButton({
   onPress,
   variant = 'tinted',
   isDisabled = false,
-  testID,
 }: IconButtonProps) {
   const {fill, icon} = VARIANTS[variant];
   return (
@@ -33,7 +31,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      testID={testID}
+
       style={({pressed}) => [
         styles.button,
         {backgroundColor: fill},

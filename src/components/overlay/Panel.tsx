@@ -22,19 +22,11 @@ interface PanelProps {
   position: 'bottom' | 'center';
   onClose(): void;
   style: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 }
 
 /** The scrim and the white surface of a sheet or a dialog. */
-export function Panel({
-  label,
-  position,
-  onClose,
-  style,
-  testID,
-  children,
-}: PanelProps) {
+export function Panel({label, position, onClose, style, children}: PanelProps) {
   const {top, bottom, left, right} = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(
@@ -73,7 +65,7 @@ export function Panel({
           role="dialog"
           aria-label={label}
           onAccessibilityEscape={onClose}
-          testID={testID}
+
           style={[styles.panel, style, {transform: [{translateY: offset}]}]}>
           {children}
         </Animated.View>

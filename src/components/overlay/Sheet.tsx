@@ -18,7 +18,6 @@ interface SheetProps {
   onClose(): void;
   /** Fixed below the scrolling content. */
   footer?: ReactNode;
-  testID?: string;
   children: ReactNode;
 }
 
@@ -28,7 +27,6 @@ export function Sheet({
   title,
   onClose,
   footer,
-  testID,
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
@@ -44,7 +42,7 @@ export function Sheet({
         label={title}
         position="bottom"
         onClose={onClose}
-        testID={testID}
+
         style={[styles.sheet, {paddingBottom}]}>
         <View style={styles.header}>
           <AppText

@@ -13,8 +13,8 @@ interface ClockTextProps extends TextBox {
 }
 
 /**
- * One line in the clock's typeface, as large as fits, which takes up only the
- * room of its ink. iOS clips a line that is shorter than the font's own line
+ * One line in the clock's typeface, as large as fits, which occupies only the
+ * bounds of its glyphs. iOS clips a line that is shorter than the font's own line
  * height, so the text keeps that height and overflows this component instead.
  * Memoized, since a change of phase leaves most of a display's lines the same.
  */
@@ -41,7 +41,7 @@ export const ClockText = memo(function FittedLine({
     transform: [{scaleX}],
   };
   return (
-    <View style={[styles.ink, {width, height}]}>
+    <View style={[styles.glyphBounds, {width, height}]}>
       <View style={[styles.line, lineFrame]}>
         <Text
           allowFontScaling={false}
@@ -59,7 +59,7 @@ export const ClockText = memo(function FittedLine({
 });
 
 const styles = StyleSheet.create({
-  ink: {pointerEvents: 'none'},
+  glyphBounds: {pointerEvents: 'none'},
   line: {position: 'absolute', alignItems: 'center'},
   text: {
     fontFamily: fonts.clock,

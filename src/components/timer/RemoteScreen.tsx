@@ -12,7 +12,7 @@ const LANDSCAPE_STATUS_FRACTION = 0.55;
 const CHROME_HEIGHT = 80;
 const MIN_TALL_BODY_HEIGHT = 600;
 
-/** The room in a `RemoteScreen`, which depends on the window alone. */
+/** The dimensions within a `RemoteScreen`, which depend on the window alone. */
 export function useRemoteLayout() {
   const {width, height} = useWindowDimensions();
   const {top, right, bottom, left} = useSafeAreaInsets();

@@ -26,7 +26,7 @@ export interface Size {
   height: number;
 }
 
-/** The room for one line. `height` is that of its digits and capitals. */
+/** The bounds of one line. `height` is that of its digits and capitals. */
 export interface TextBox extends Size {
   /** How far the glyphs may be condensed before they get shorter. Default 1. */
   minScaleX?: number;

@@ -15,7 +15,7 @@ function hasNextHeading({isUpcoming, detailLabel, nextLabel}: TimerView) {
   return isUpcoming && (detailLabel !== '' || nextLabel === '');
 }
 
-/** The phase's word if digits have taken its room, otherwise "NEXT". */
+/** The phase's word while the main area shows digits, otherwise "NEXT". */
 function Heading({view, ...box}: {view: TimerView} & Size) {
   return view.countdown ? (
     <ClockText {...box} text={view.phaseLabel} testID="phase-label" />

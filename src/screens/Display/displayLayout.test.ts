@@ -81,7 +81,7 @@ test('the digits keep their size from 10 to 9', () => {
   );
 });
 
-test('both sides of a match get the same room beside a notch', () => {
+test('both sides of a match get the same width beside a notch', () => {
   const {main, opponent} = createLayout(
     [844, 390],
     LANDSCAPE_NOTCH,

@@ -13,7 +13,7 @@ export const PROGRESS_BAR_HEIGHT = 10;
 
 const BADGES_WIDTH = 124;
 const FRAME_WIDTH = 14;
-/** A tablet has this much room above its controls. */
+/** A tablet has this much height above its controls. */
 const MIN_COLUMN_RAIL_HEIGHT = 380;
 
 export interface FaceProps {
@@ -109,7 +109,7 @@ export function EmergencyFace({view, link, layout}: FaceProps) {
     : Math.min(height * 0.24, width * 0.3);
   return (
     <RegionView region={layout.main} color={colors.card}>
-      <View style={styles.alarm} />
+      <View style={styles.emergencyFill} />
       <View style={[styles.centered, {gap: wordHeight * 0.16}]}>
         <View style={[isWide ? styles.row : styles.column, {gap: width / 28}]}>
           <OctagonAlertIcon size={wordHeight} color={colors.textOnDark} />
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   centered: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   row: {flexDirection: 'row', alignItems: 'center'},
   column: {alignItems: 'center'},
-  alarm: {
+  emergencyFill: {
     position: 'absolute',
     inset: FRAME_WIDTH,
     borderRadius: radii.card,

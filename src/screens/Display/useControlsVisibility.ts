@@ -9,19 +9,19 @@ const FADE_DURATION_MS = 200;
 /** `pinned` controls were asked for by a screen reader or a keyboard. */
 type Visibility = 'hidden' | 'shown' | 'pinned';
 
-/** The controls show after a tap and then fade, unless `shouldStay` is true. */
-export function useControlsVisibility(shouldStay: boolean) {
+/** The controls show after a tap and then fade, unless `isFadeDisabled` is true. */
+export function useControlsVisibility(isFadeDisabled: boolean) {
   const {clock} = useServices();
   const isMotionReduced = useReducedMotion();
   const [visibility, setVisibility] = useState<Visibility>('hidden');
   const [touchCount, setTouchCount] = useState(0);
   const [opacity] = useState(() => new Animated.Value(1));
-  if (shouldStay && visibility === 'hidden') {
+  if (isFadeDisabled && visibility === 'hidden') {
     setVisibility('shown');
   }
 
   useEffect(() => {
-    if (visibility !== 'shown' || shouldStay) {
+    if (visibility !== 'shown' || isFadeDisabled) {
       return undefined;
     }
     const cancelFade = clock.startTimer(VISIBLE_DURATION_MS, () => {
@@ -42,7 +42,7 @@ export function useControlsVisibility(shouldStay: boolean) {
       cancelHide();
       opacity.setValue(1);
     };
-  }, [clock, visibility, shouldStay, touchCount, isMotionReduced, opacity]);
+  }, [clock, visibility, isFadeDisabled, touchCount, isMotionReduced, opacity]);
 
   const restartTimeout = () => setTouchCount(count => count + 1);
 

@@ -1,5 +1,5 @@
-import type {ScreenProps} from '../routes';
 import {Screen} from '../../components';
+import type {ScreenProps} from '../routes';
 import {ManualEntry} from './ManualEntry';
 
 export function EnterCodeContainer({

@@ -7,7 +7,12 @@ import {
   type RootState,
 } from '../../core';
 import {useActions, useAppSelector} from '../../hooks';
-import {describePosition, getSessionNoun, type Format} from '../../timer';
+import {
+  describePosition,
+  getSessionNoun,
+  type Format,
+  type Session,
+} from '../../timer';
 import {EMERGENCY_WARNING} from '../Home/ResumeCard';
 import {Routes, type ScreenProps} from '../routes';
 import {FormatPickerView} from './FormatPickerView';
@@ -21,6 +26,16 @@ function selectSessionInProgress(state: RootState) {
     return session;
   }
   return session?.hasStarted && session.state !== 'finished' ? session : null;
+}
+
+function describeReplacement(
+  session: Session,
+  format: Format,
+  isEmergencyCleared: boolean,
+): string {
+  const position = describePosition(session).toLowerCase();
+  const message = `${session.format.name} is at ${position}. ${format.name} will replace it and start from the beginning.`;
+  return isEmergencyCleared ? `${message} ${EMERGENCY_WARNING}` : message;
 }
 
 export function FormatPickerContainer({
@@ -69,7 +84,11 @@ export function FormatPickerContainer({
         <ConfirmDialog
           isVisible
           title={`Leave the current ${getSessionNoun(session.format)}?`}
-          message={`${session.format.name} is at ${describePosition(session).toLowerCase()}. ${pendingFormat.name} will replace it and start from the beginning.${session.isEmergency && purpose !== 'change' ? ` ${EMERGENCY_WARNING}` : ''}`}
+          message={describeReplacement(
+            session,
+            pendingFormat,
+            session.isEmergency && purpose !== 'change',
+          )}
           confirmLabel="Change format"
           isDestructive
           onConfirm={() => openFormat(pendingFormat)}

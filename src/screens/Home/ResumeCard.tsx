@@ -26,6 +26,9 @@ export function ResumeCard({session, onResume, onDiscard}: ResumeCardProps) {
   const noun = getSessionNoun(session.format);
   const isFinished = session.state === 'finished';
   const {progressLabel, detailLabel} = getTimerView(session);
+  const discardWarning = session.isEmergency
+    ? EMERGENCY_WARNING
+    : 'You will not be able to resume it.';
   return (
     <Card>
       <View>
@@ -64,7 +67,7 @@ export function ResumeCard({session, onResume, onDiscard}: ResumeCardProps) {
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Discard this ${noun}?`}
-        message={`${session.format.name} stopped at ${progressLabel.toLowerCase()}. ${session.isEmergency ? EMERGENCY_WARNING : 'You will not be able to resume it.'}`}
+        message={`${session.format.name} stopped at ${progressLabel.toLowerCase()}. ${discardWarning}`}
         confirmLabel="Discard"
         cancelLabel="Keep it"
         isDestructive
