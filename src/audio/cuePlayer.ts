@@ -94,7 +94,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
     announcer.speakDuePhrase(isAudible ? plan.phrases : [], nowMs);
   }
 
-  function synchronize() {
+  function synchronizeOutput() {
     cancelCheck?.();
     const nowMs = getSessionNowMs();
     setSession(session, nowMs);
@@ -112,7 +112,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
         scheduler.isStalled() ? STALLED_CHECK_INTERVAL_MS : CHECK_INTERVAL_MS,
         Math.ceil((nextPhrase?.atMs ?? Infinity) - nowMs),
       );
-      cancelCheck = clock.startTimer(delayMs, synchronize);
+      cancelCheck = clock.startTimer(delayMs, synchronizeOutput);
     }
   }
 
@@ -122,7 +122,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
       context => {
         if (openingOutput === opening) {
           scheduler = createSignalScheduler(context, clock);
-          unsubscribeFromRestart = audio.subscribeToRestart(synchronize);
+          unsubscribeFromRestart = audio.subscribeToRestart(synchronizeOutput);
         }
       },
       error => {
@@ -140,7 +140,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
     try {
       await openingOutput;
     } finally {
-      synchronize();
+      synchronizeOutput();
     }
   }
 
@@ -156,7 +156,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
       openingOutput = null;
       scheduler = null;
     }
-    synchronize();
+    synchronizeOutput();
     if (isReleasable) {
       await audio.close();
     }
@@ -197,7 +197,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
     },
     setSoundMode(mode) {
       soundMode = mode;
-      synchronize();
+      synchronizeOutput();
     },
     setLanguage: announcer.setLanguage,
     update(nextSession, {isRestored = false} = {}) {
@@ -206,7 +206,7 @@ export function createCuePlayer(dependencies: Dependencies): CuePlayer {
         knownEmergencyIds.add(id);
       }
       setSession(nextSession, getSessionNowMs());
-      synchronize();
+      synchronizeOutput();
     },
     playTest() {
       runningTest ??= soundTest().finally(() => {

@@ -44,7 +44,7 @@ export function createTimerActions(context: CoreContext) {
 
   const getTimerState = () => store.getState().timer;
   const createNewSession = (format: Format) =>
-    createSession(format, Math.floor(clock.getNowMs()));
+    createSession(format, clock.getTimestampMs());
 
   function releaseRole() {
     activeRole?.close();

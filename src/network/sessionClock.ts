@@ -2,6 +2,8 @@ import type {Clock, Unsubscribe} from '../services';
 
 /** The clock that linked devices share: the device's own, plus an offset. */
 export interface SessionClock extends Clock {
+  /** `getNowMs` in whole milliseconds, which keeps a session's deadlines exact. */
+  getTimestampMs(): number;
   getOffsetMs(): number;
   /** `onApplied` runs on the new offset, before any listener does. */
   setOffsetMs(offsetMs: number, onApplied?: () => void): void;
@@ -18,12 +20,15 @@ export function createSessionClock(deviceClock: Clock): SessionClock {
   const listeners = new Set<() => void>();
   let currentOffsetMs = 0;
 
+  const getNowMs = () => deviceClock.getNowMs() + currentOffsetMs;
+
   function restartTimers() {
     [...listeners].forEach(listener => listener());
   }
 
   return {
-    getNowMs: () => deviceClock.getNowMs() + currentOffsetMs,
+    getNowMs,
+    getTimestampMs: () => Math.floor(getNowMs()),
     startTimer: (delayMs, callback) =>
       deviceClock.startTimer(delayMs, callback),
     getOffsetMs: () => currentOffsetMs,

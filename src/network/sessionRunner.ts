@@ -60,8 +60,7 @@ export function createSessionRunner(
     getSession: () => advanceSession(current, clock.getNowMs()),
     setSession,
     applyCommand(command) {
-      // Whole milliseconds keep every deadline exact.
-      const nowMs = Math.floor(clock.getNowMs());
+      const nowMs = clock.getTimestampMs();
       const {session, refusal} = applyCommand(current, command, nowMs);
       setSession(session);
       return refusal;

@@ -1,5 +1,5 @@
 import {INDOOR, runIndoorUntil, runTimer} from '../../test/timer/testTimer';
-import {addEmergencyIds, getCues, SESSION_STATES} from '.';
+import {addEmergencyIds, createEmergencyId, getCues, SESSION_STATES} from '.';
 
 test.each(SESSION_STATES)('an emergency in %s shows STOP on red', state => {
   expect(runIndoorUntil(state).run('emergency', 600).view).toMatchObject({
@@ -107,4 +107,16 @@ test('a session keeps 50 cleared ids at most', () => {
   }
 
   expect(timer.session.clearedEmergencyIds).toHaveLength(50);
+});
+
+test('a new id does not follow one that is at the limit of the protocol', () => {
+  const {session} = runTimer(INDOOR, {type: 'emergency', emergencyId: 2 ** 48});
+
+  expect(createEmergencyId(session, 5000)).toBe(5000);
+});
+
+test('two emergencies in the same millisecond get different ids', () => {
+  const {session} = runTimer(INDOOR, {type: 'emergency', emergencyId: 5000});
+
+  expect(createEmergencyId(session, 5000)).toBe(5001);
 });

@@ -4,14 +4,25 @@ import type {Session} from './session';
 /** Bounds each list, and so the size of a `state` message. */
 export const MAX_EMERGENCY_IDS = 50;
 
+/** An id further ahead than this is not a time, and new ids do not follow it. */
+const MAX_ID_LEAD_MS = 365 * 24 * 3_600_000;
+
 function sortUniqueIds(ids: readonly number[]): number[] {
   return [...new Set(ids)].sort((left, right) => left - right);
 }
 
-/** An id is a time in milliseconds, above every id that `session` knows. */
+/**
+ * An id is a time in milliseconds that `session` does not know yet. It is above
+ * the known ids, since the lowest are dropped from a full list.
+ */
 export function createEmergencyId(session: Session, nowMs: number): number {
   const knownIds = [...session.emergencyIds, ...session.clearedEmergencyIds];
-  return Math.max(Math.round(nowMs), ...knownIds.map(id => id + 1));
+  const plausibleIds = knownIds.filter(id => id < nowMs + MAX_ID_LEAD_MS);
+  let newId = Math.max(Math.round(nowMs), ...plausibleIds);
+  while (knownIds.includes(newId)) {
+    newId += 1;
+  }
+  return newId;
 }
 
 /**

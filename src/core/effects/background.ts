@@ -34,7 +34,7 @@ function holdResources(context: CoreContext, player: CuePlayer): Unsubscribe {
   const idleTimer = createRestartableTimer(services.clock);
   let hasBackground = false;
 
-  function acquire() {
+  function acquireResources() {
     player.open().catch(() =>
       context.notify({
         tone: 'error',
@@ -53,25 +53,25 @@ function holdResources(context: CoreContext, player: CuePlayer): Unsubscribe {
     if (selectActivity(store.getState()).isBusy) {
       idleTimer.cancel();
     } else {
-      idleTimer.start(IDLE_TIMEOUT_MS, release);
+      idleTimer.start(IDLE_TIMEOUT_MS, releaseResources);
     }
   }
 
-  function release() {
+  function releaseResources() {
     hasBackground = false;
     idleTimer.cancel();
     void Promise.allSettled([player.close(), background.stop()]);
   }
 
   return combineSubscriptions(
-    observeStore(store, selectActivity, acquire),
-    appState.subscribe(isForeground => isForeground && acquire()),
+    observeStore(store, selectActivity, acquireResources),
+    appState.subscribe(isForeground => isForeground && acquireResources()),
     observeStore(store, selectStatus, status => {
       if (status.title !== '') {
         background.update(status);
       }
     }),
-    release,
+    releaseResources,
   );
 }
 

@@ -73,7 +73,7 @@ export function startDiscoveryEffects({
     }
   }
 
-  function browse(lanAddresses: LanAddress[]): Unsubscribe {
+  function browseDisplays(lanAddresses: LanAddress[]): Unsubscribe {
     const ownId = store.getState().identity.deviceId;
     const stopBrowsing = discovery.browse(records => {
       const nearbyDisplays = records
@@ -97,7 +97,7 @@ export function startDiscoveryEffects({
     runWhileSelected(
       store,
       state => selectIsBrowsing(state) && state.system.lanAddresses,
-      browse,
+      browseDisplays,
     ),
     runWhileSelected(store, selectAdvertisement, ({advertisement}) =>
       discovery.publish(advertisement),

@@ -48,7 +48,7 @@ export function openControllerRole(
     serverClock.setOffsetMs(clock.getOffsetMs());
     const runner = createSessionRunner(
       serverClock,
-      restoreSession(groupSession, Math.floor(clock.getNowMs())),
+      restoreSession(groupSession, clock.getTimestampMs()),
     );
     const hosting = createHosting(context, runner);
     void group.addDisplay(

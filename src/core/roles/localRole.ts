@@ -25,7 +25,7 @@ export function openLocalRole(
       }
     },
     changeFormat(format) {
-      const nowMs = Math.floor(clock.getNowMs());
+      const nowMs = clock.getTimestampMs();
       runner.setSession(replaceSession(runner.getSession(), format, nowMs));
     },
     openHosting() {

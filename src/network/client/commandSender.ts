@@ -80,7 +80,7 @@ export function createCommandSender(options: CommandSenderOptions) {
       onFailure('not shown');
     }
     const seq = (getSession()?.seq ?? 0) + 1;
-    const issuedAtMs = Math.floor(clock.getNowMs());
+    const issuedAtMs = clock.getTimestampMs();
     pending = {command, seq, resendCount, links: new Set(links)};
     confirmationTimer.start(CONFIRMATION_TIMEOUT_MS, () => {
       pending = null;
@@ -124,7 +124,7 @@ export function createCommandSender(options: CommandSenderOptions) {
         onFailure('unconfirmed');
         return;
       }
-      const nowMs = Math.floor(clock.getNowMs());
+      const nowMs = clock.getTimestampMs();
       const session = replaceSession(current, format, nowMs);
       send({type: 'sync', session, baseSeq: current.seq});
     },

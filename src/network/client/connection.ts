@@ -87,7 +87,7 @@ export function openConnection(options: ConnectionOptions): Connection {
   });
   const cancelHandshakeTimeout = deviceClock.startTimer(
     HANDSHAKE_TIMEOUT_MS,
-    () => end(null),
+    () => endConnection(null),
   );
 
   function close() {
@@ -98,7 +98,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     channel.close();
   }
 
-  function end(refusedReason: RefusedReason | null) {
+  function endConnection(refusedReason: RefusedReason | null) {
     if (phase !== 'closed') {
       close();
       options.onEnd(refusedReason, display !== null);
@@ -120,7 +120,7 @@ export function openConnection(options: ConnectionOptions): Connection {
   function handleOk(payload: unknown) {
     display = parseOk(payload);
     if (!display) {
-      end('protocol version');
+      endConnection('protocol version');
       return;
     }
     listener.onAccept?.(display.deviceId);
@@ -138,7 +138,7 @@ export function openConnection(options: ConnectionOptions): Connection {
   function handleState(session: Session | null) {
     if (!session) {
       // Running on from an older state could give a wrong signal.
-      end(null);
+      endConnection(null);
     } else if (phase === 'ready') {
       listener.onState(session);
     } else if (display) {
@@ -148,7 +148,7 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   function handleEvent(event: string, payload: unknown) {
     if (event === 'refused') {
-      end(parseRefusedReason(payload));
+      endConnection(parseRefusedReason(payload));
     } else if (!display) {
       if (event === 'ok') {
         handleOk(payload);
@@ -172,9 +172,9 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   channel.onEvent(handleEvent);
   channel.onActivity(() =>
-    silenceTimer.start(SILENCE_TIMEOUT_MS, () => end(null)),
+    silenceTimer.start(SILENCE_TIMEOUT_MS, () => endConnection(null)),
   );
-  channel.onClose(() => end(null));
+  channel.onClose(() => endConnection(null));
 
   return {
     isOpen: () => phase === 'open' || phase === 'ready',

@@ -66,7 +66,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     onFailure: options.onCommandFailure,
   });
 
-  function update() {
+  function reconcileGroup() {
     const members = getMembers();
     groupSession.updateIsolation();
     const group = {count: entries.size, arenaSides: getArenaSides(members)};
@@ -95,7 +95,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     const isFull = !member.isHeadless && isGroupFull(getMembers(), deviceId);
     if (isFull) {
       deleteMember(member, 'too many displays');
-      update();
+      reconcileGroup();
     }
     return isFull;
   }
@@ -121,7 +121,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     groupSession.handleHandshake(member, handshake, previous !== undefined);
     // The display needs its clock corrected before it gets the group's session.
     member.link.sendPing();
-    update();
+    reconcileGroup();
     entries.get(member)?.(null);
   }
 
@@ -129,7 +129,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     if (failure && member.deviceId === null) {
       deleteMember(member, failure);
     }
-    update();
+    reconcileGroup();
   }
 
   function getPingFields(member: GroupMember, offsetMs: number | null) {
@@ -163,7 +163,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
         listener: {
           onState(session) {
             groupSession.handleState(member, session);
-            update();
+            reconcileGroup();
           },
           onError: error => sender.handleError(member.link, error),
           onAccept: displayId => handleAccept(member, displayId),
@@ -179,12 +179,12 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
 
   /** Shown here at once. A display that misses it gets it with a `sync`. */
   function raiseEmergency(session: Session) {
-    const nowMs = Math.floor(clock.getNowMs());
+    const nowMs = clock.getTimestampMs();
     const emergencyId = createEmergencyId(session, nowMs);
     const added = {emergencyIds: [emergencyId], clearedEmergencyIds: []};
     sender.send({type: 'emergency', emergencyId});
     groupSession.setSession(addEmergencyIds(session, added, nowMs));
-    update();
+    reconcileGroup();
   }
 
   if (options.session) {
@@ -196,7 +196,7 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
     addDisplay(target: PairingTarget, addOptions: AddOptions = {}) {
       return new Promise<AddFailure | null>(resolve => {
         entries.set(createMember(target, addOptions), resolve);
-        update();
+        reconcileGroup();
       });
     },
 
@@ -204,14 +204,14 @@ export function createDisplayGroup(options: DisplayGroupOptions) {
       [...entries.keys()]
         .filter(member => member.deviceId === null)
         .forEach(member => deleteMember(member, 'cancelled'));
-      update();
+      reconcileGroup();
     },
 
     removeDisplay(deviceId: string) {
       const member = findMember(deviceId);
       if (member) {
         deleteMember(member, 'cancelled');
-        update();
+        reconcileGroup();
       }
     },
 

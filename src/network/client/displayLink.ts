@@ -91,7 +91,7 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
     connection = null;
   }
 
-  function fail(failure: LinkFailure) {
+  function markLost(failure: LinkFailure) {
     closeConnection();
     setState({status: 'lost', failure, peers: []});
   }
@@ -119,12 +119,12 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
   ) {
     connection = null;
     if (refusedReason) {
-      fail(refusedReason);
+      markLost(refusedReason);
       return;
     }
     const intervalMs = wasAccepted ? RELINK_INTERVAL_MS : RETRY_INTERVAL_MS;
     const nextAttemptAtMs = hasLinked ? lastAttemptAtMs + intervalMs : 0;
-    retryTimer.start(nextAttemptAtMs - deviceClock.getNowMs(), retry);
+    retryTimer.start(nextAttemptAtMs - deviceClock.getNowMs(), retryConnection);
     if (state.status === 'connected') {
       resetRetryPeriod();
       setState({status: 'reconnecting', peers: []});
@@ -137,7 +137,7 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
     closeConnection();
     attemptCount += 1;
     lastAttemptAtMs = deviceClock.getNowMs();
-    retryTimer.start(RETRY_INTERVAL_MS, retry);
+    retryTimer.start(RETRY_INTERVAL_MS, retryConnection);
     connection = openConnection({
       url: `http://${host}:${port}`,
       hello: {...options.identity, code},
@@ -150,7 +150,7 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
     });
   }
 
-  function retry() {
+  function retryConnection() {
     // A handshake in progress ends, or times out, by itself.
     if (connection?.isOpen()) {
       return;
@@ -159,7 +159,7 @@ export function openDisplayLink(options: DisplayLinkOptions): DisplayLink {
       ? deviceClock.getNowMs() >= retryUntilMs
       : attemptCount >= state.target.hosts.length * PAIRING_ATTEMPTS_PER_HOST;
     if (isExhausted) {
-      fail('unreachable');
+      markLost('unreachable');
     } else {
       startAttempt();
     }

@@ -29,7 +29,6 @@ export function createGroupSession(options: GroupSessionOptions) {
   let confirmedSession: Session | null = null;
   let hadShowingMember = false;
 
-  const getNowMs = () => Math.floor(clock.getNowMs());
   const getSession = () => runner?.getSession() ?? null;
 
   function setSession(session: Session) {
@@ -42,8 +41,8 @@ export function createGroupSession(options: GroupSessionOptions) {
     options.onSession(runner.getSession());
   }
 
-  /** True if another display vouches for the controller's copy. */
-  function hasWitness(member: GroupMember): boolean {
+  /** True if a display other than `member` is showing the controller's copy. */
+  function hasOtherLiveDisplay(member: GroupMember): boolean {
     return getMembers().some(
       other =>
         other !== member &&
@@ -52,7 +51,7 @@ export function createGroupSession(options: GroupSessionOptions) {
     );
   }
 
-  function merge(
+  function mergeReport(
     member: GroupMember,
     incoming: Session,
     priority: MergeOptions['priority'],
@@ -62,7 +61,7 @@ export function createGroupSession(options: GroupSessionOptions) {
       incoming,
       priority,
       isGroup: getMembers().length > 1,
-      nowMs: getNowMs(),
+      nowMs: clock.getTimestampMs(),
     });
     confirmedSession = merged;
     member.reportedSession = incoming;
@@ -76,7 +75,7 @@ export function createGroupSession(options: GroupSessionOptions) {
    */
   function revertToConfirmed(own: Session) {
     if (confirmedSession && isRunning(confirmedSession)) {
-      const nowMs = getNowMs();
+      const nowMs = clock.getTimestampMs();
       const restored = restoreSession(confirmedSession, nowMs);
       setSession(haltSession(addEmergencyIds(restored, own, nowMs), nowMs));
     }
@@ -87,12 +86,12 @@ export function createGroupSession(options: GroupSessionOptions) {
    * pages are gone. A page that missed it must not return to a running clock.
    */
   function holdCopy(own: Session): Session {
-    const nowMs = getNowMs();
+    const nowMs = clock.getTimestampMs();
     const held = isolateSession(own, nowMs);
-    const isUnseen =
+    const isUndelivered =
       hasLostAllPages(getMembers()) &&
       nowMs - own.changedAtMs <= SILENCE_TIMEOUT_MS;
-    return isUnseen && isRunning(held) ? haltSession(held, nowMs) : held;
+    return isUndelivered && isRunning(held) ? haltSession(held, nowMs) : held;
   }
 
   function getHandshakePriority(
@@ -104,7 +103,7 @@ export function createGroupSession(options: GroupSessionOptions) {
     if (!own) {
       return 'incoming';
     }
-    const isOwnPreferred = hasWitness(member) || member.isHeadless;
+    const isOwnPreferred = hasOtherLiveDisplay(member) || member.isHeadless;
     // A display that has begun another session since then counts as a new one.
     const hasSameHistory =
       isReturning &&
@@ -141,18 +140,19 @@ export function createGroupSession(options: GroupSessionOptions) {
         priority === 'own' ||
         (priority !== 'incoming' &&
           incoming.changedAtMs < (own?.changedAtMs ?? 0));
-      if (own && isSuperseded && !hasWitness(member)) {
+      if (own && isSuperseded && !hasOtherLiveDisplay(member)) {
         revertToConfirmed(own);
       }
       member.isJoining = priority === 'own';
-      merge(member, incoming, priority);
+      mergeReport(member, incoming, priority);
     },
 
     handleState(member: GroupMember, incoming: Session) {
       member.isJoining &&= incoming.id !== getSession()?.id;
-      const isHoldDecisive = incoming.isIsolated && !hasWitness(member);
+      const isHoldDecisive =
+        incoming.isIsolated && !hasOtherLiveDisplay(member);
       const tiePriority = isHoldDecisive ? 'incoming on tie' : 'own on tie';
-      merge(member, incoming, member.isJoining ? 'own' : tiePriority);
+      mergeReport(member, incoming, member.isJoining ? 'own' : tiePriority);
     },
 
     /** Holds the copy as the displays hold theirs while none is connected. */
@@ -175,7 +175,7 @@ export function createGroupSession(options: GroupSessionOptions) {
     /** Sends `sync` to every connected display that differs. */
     synchronize() {
       const session = getSession();
-      const issuedAtMs = getNowMs();
+      const issuedAtMs = clock.getTimestampMs();
       for (const member of getMembers().filter(isConnected)) {
         const {expectedSession, reportedSession} = member;
         if (

@@ -47,8 +47,6 @@ export function openSessionMirror(
   /** Raised here, and not yet seen in a session from the display. */
   let undeliveredId: number | null = null;
 
-  const getNowMs = () => Math.floor(clock.getNowMs());
-
   const sender = createCommandSender({
     clock,
     getSession: () => runner?.getSession() ?? null,
@@ -59,7 +57,7 @@ export function openSessionMirror(
   function showSession(session: Session) {
     const emergencyIds = undeliveredId === null ? [] : [undeliveredId];
     const added = {emergencyIds, clearedEmergencyIds: []};
-    const shown = addEmergencyIds(session, added, getNowMs());
+    const shown = addEmergencyIds(session, added, clock.getTimestampMs());
     if (runner) {
       runner.setSession(shown);
       return;
@@ -88,7 +86,9 @@ export function openSessionMirror(
 
   function handleLinkChange(state: LinkState) {
     if (runner && state.status !== 'connected') {
-      runner.setSession(isolateSession(runner.getSession(), getNowMs()));
+      runner.setSession(
+        isolateSession(runner.getSession(), clock.getTimestampMs()),
+      );
     }
     options.onLinkChange(state, display);
   }
@@ -111,7 +111,10 @@ export function openSessionMirror(
         sender.send(command);
         return;
       }
-      undeliveredId ??= createEmergencyId(runner.getSession(), getNowMs());
+      undeliveredId ??= createEmergencyId(
+        runner.getSession(),
+        clock.getTimestampMs(),
+      );
       sender.send({type: 'emergency', emergencyId: undeliveredId});
       showSession(runner.getSession());
     },

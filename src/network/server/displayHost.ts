@@ -50,7 +50,7 @@ function isPermitted(role: ClientRole, type: CommandType): boolean {
   );
 }
 
-function refuse(channel: Channel, reason: RefusedReason) {
+function refuseChannel(channel: Channel, reason: RefusedReason) {
   channel.emit('refused', {reason});
   channel.close();
 }
@@ -178,7 +178,7 @@ export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
       groupArenaSides: membership.getArenaSides(),
     });
     if (typeof hello === 'string') {
-      refuse(channel, hello);
+      refuseChannel(channel, hello);
       return null;
     }
     if (hello.role === 'controller') {
@@ -215,7 +215,7 @@ export function createDisplayHost(options: DisplayHostOptions): DisplayHost {
       const channel = registry.getChannel(clientId);
       if (channel) {
         admission.block(clientId);
-        refuse(channel, 'removed');
+        refuseChannel(channel, 'removed');
         registry.remove(clientId);
       }
     },

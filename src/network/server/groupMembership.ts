@@ -19,8 +19,6 @@ export function createGroupMembership(
   let displayCount = 1;
   let arenaSides: Side[] = [];
 
-  const getNowMs = () => Math.floor(clock.getNowMs());
-
   function applyOffset(clockOffsetMs: number) {
     // Any later offset corrects a measurement, so deadlines must not move with it.
     if (isFirstOffset && Math.abs(clockOffsetMs) > MAX_CLOCK_CORRECTION_MS) {
@@ -50,7 +48,9 @@ export function createGroupMembership(
     handleControllerLoss() {
       arenaSides = [];
       if (displayCount > 1) {
-        runner.setSession(isolateSession(runner.getSession(), getNowMs()));
+        runner.setSession(
+          isolateSession(runner.getSession(), clock.getTimestampMs()),
+        );
       }
     },
 
@@ -66,7 +66,7 @@ export function createGroupMembership(
     handleSync(sync: Sync): boolean {
       const {session, baseSeq = Infinity, issuedAtMs = Infinity} = sync;
       const own = runner.getSession();
-      const nowMs = getNowMs();
+      const nowMs = clock.getTimestampMs();
       // TCP can deliver a `sync` long after an outage, when it no longer holds.
       if (nowMs - issuedAtMs > COMMAND_EXPIRY_MS) {
         runner.setSession(addEmergencyIds(own, session, nowMs));

@@ -6,7 +6,7 @@ export const LOCAL_ADDRESS = 'local';
 
 type ChannelEvents = ReturnType<typeof createChannelEvents>;
 
-function defer(task: () => void) {
+function deferTask(task: () => void) {
   void Promise.resolve().then(task);
 }
 
@@ -14,14 +14,14 @@ function createEndpoint(own: ChannelEvents, other: ChannelEvents): Channel {
   return {
     ...own.subscriptions,
     emit(event, payload) {
-      defer(() => {
+      deferTask(() => {
         other.reportActivity();
         other.reportEvent(event, payload);
       });
     },
     close() {
       own.reportClose();
-      defer(other.reportClose);
+      deferTask(other.reportClose);
     },
   };
 }
@@ -37,7 +37,7 @@ export function createLocalConnector(
       ...createEndpoint(serverEvents, clientEvents),
       remoteAddress: LOCAL_ADDRESS,
     });
-    defer(onOpen);
+    deferTask(onOpen);
     return createEndpoint(clientEvents, serverEvents);
   };
 }

@@ -70,8 +70,8 @@ export async function startSocketServer({
       },
     });
     closersByConnection.set(connection, session.close);
-    connection.setDataListener(session.receive);
-    session.receive(bytesAfterHead);
+    connection.setDataListener(session.receiveBytes);
+    session.receiveBytes(bytesAfterHead);
   }
 
   function acceptConnection(tcpConnection: TcpConnection) {

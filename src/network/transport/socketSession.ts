@@ -13,7 +13,7 @@ import {
 } from './socketPackets';
 
 interface SocketSession {
-  receive(bytes: Uint8Array): void;
+  receiveBytes(bytes: Uint8Array): void;
   close(): void;
 }
 
@@ -62,7 +62,7 @@ export function startSocketSession({
     engine.close();
   }
 
-  function connect() {
+  function connectNamespace() {
     isConnected = true;
     sendPacket({
       type: PacketType.CONNECT,
@@ -86,7 +86,7 @@ export function startSocketSession({
         data: {message: 'Invalid namespace'},
       });
     } else if (packet?.type === PacketType.CONNECT && !isConnected) {
-      connect();
+      connectNamespace();
     } else if (
       packet?.type === PacketType.EVENT &&
       isDefaultNamespace &&
@@ -98,5 +98,5 @@ export function startSocketSession({
     }
   }
 
-  return {receive: engine.receive, close};
+  return {receiveBytes: engine.receiveBytes, close};
 }

@@ -5,7 +5,7 @@ import {MAX_MESSAGE_BYTES, MAX_MESSAGES_PER_SECOND} from './limits';
 import {decodeFrame, encodeFrame, Opcode, type Frame} from './webSocketFrames';
 
 export interface WebSocketSession {
-  receive(bytes: Uint8Array): void;
+  receiveBytes(bytes: Uint8Array): void;
   send(text: string): void;
   close(): void;
 }
@@ -90,7 +90,7 @@ export function createWebSocketSession({
     }
   }
 
-  function receive(bytes: Uint8Array) {
+  function receiveBytes(bytes: Uint8Array) {
     const input = Buffer.concat([undecodedBytes, bytes]);
     let offset = 0;
     while (state !== 'closed') {
@@ -112,7 +112,7 @@ export function createWebSocketSession({
   connection.onClose(() => setState('closed'));
 
   return {
-    receive,
+    receiveBytes,
     send(text) {
       if (state === 'open') {
         connection.write(encodeFrame(Opcode.text, Buffer.from(text)));

@@ -32,7 +32,7 @@ export class TestController extends TestDevice {
     super(network, options);
     const {format} = options;
     this.group = this.openGroup(
-      format ? createSession(format, Math.floor(this.clock.getNowMs())) : null,
+      format ? createSession(format, this.clock.getTimestampMs()) : null,
     );
   }
 
@@ -65,7 +65,7 @@ export class TestController extends TestDevice {
     const target = {hosts: [this.address], port: 8420, code: '2001'};
     const clock = createSessionClock(deviceClock);
     clock.setOffsetMs(this.clock.getOffsetMs());
-    const session = restoreSession(this.session, Math.floor(clock.getNowMs()));
+    const session = restoreSession(this.session, clock.getTimestampMs());
     const {accept} = createDisplayHost({
       runner: createSessionRunner(clock, session),
       deviceClock,

@@ -94,7 +94,7 @@ export class TestDevice {
     this.clockOffsetMs += systemTimeChangeMs;
     this.launch = this.launchProcess();
     const saved = this.history.at(-1);
-    const nowMs = Math.floor(this.clock.getNowMs());
+    const nowMs = this.clock.getTimestampMs();
     const session = saved ? restoreSession(saved, nowMs) : null;
     this.launch.player?.update(session, {isRestored: true});
     return session;

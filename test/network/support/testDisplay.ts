@@ -40,7 +40,7 @@ export class TestDisplay extends TestDevice {
   }
 
   loadFormat(format: Format) {
-    const nowMs = Math.floor(this.clock.getNowMs());
+    const nowMs = this.clock.getTimestampMs();
     this.role.runner.setSession(replaceSession(this.session, format, nowMs));
   }
 
@@ -58,7 +58,7 @@ export class TestDisplay extends TestDevice {
   }
 
   private createSession(format: Format): Session {
-    return createSession(format, Math.floor(this.clock.getNowMs()));
+    return createSession(format, this.clock.getTimestampMs());
   }
 
   private openRole(session: Session) {
