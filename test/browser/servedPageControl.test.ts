@@ -173,3 +173,22 @@ test('Start pressed during an outage never starts the line', async () => {
 
   expect(await countCommandsBeforeEmergency(page, phone)).toBe(0);
 });
+
+test('the digits do not take the clicks of the toolbar', async () => {
+  const {page} = await startControllingPage();
+  await page.setViewportSize({width: 1920, height: 1080});
+  await clickButton(page, 'Start');
+  await waitForText(page, 'phase-label', 'WALK UP');
+
+  const coveredButtonIds = await page.$$eval('#toolbar button', buttons =>
+    buttons
+      .filter(button => {
+        const {x, y, width} = button.getBoundingClientRect();
+        const target = document.elementFromPoint(x + width / 2, y + 4);
+        return width > 0 && !button.contains(target);
+      })
+      .map(button => button.id),
+  );
+
+  expect(coveredButtonIds).toEqual([]);
+});

@@ -11,8 +11,7 @@ const STATUS_LABELS: Record<LinkState['status'], string> = {
 const LOSS_MESSAGES = {
   ...LINK_FAILURE_MESSAGES,
   // The code was right when the page linked, so the app has restarted since.
-  'Wrong code':
-    'The phone has a new code. Choose Show pairing there to see it.',
+  'Wrong code': 'The phone has a new code. Open its pairing screen to see it.',
 };
 
 /** Shows the connection badge, the arena remotes and the reason for a loss. */

@@ -40,6 +40,8 @@
   font-variant-numeric: tabular-nums;
   line-height: 1;
   white-space: pre;
+  /* The line box is taller than the glyphs, and overlaps the toolbar. */
+  pointer-events: none;
   transform: translate(-50%, -50%);
 }
 

@@ -12,6 +12,7 @@ const MIN_TEXT_WIDTH = 88;
 
 export const LINK_STATUSES = {
   connected: {label: 'Connected', tone: 'success'},
+  waiting: {label: 'Waiting', tone: 'warning'},
   connecting: {label: 'Connecting', tone: 'warning'},
   reconnecting: {label: 'Reconnecting', tone: 'warning'},
   lost: {label: 'Lost', tone: 'error'},

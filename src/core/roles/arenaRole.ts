@@ -28,6 +28,7 @@ export function openArenaRole(context: CoreContext, side: Side): ActiveRole {
             ...link,
             ...display,
             isHeadless: false,
+            isShowing: link.status === 'connected',
             isSynchronized: link.status === 'connected',
             isEmergencyUnconfirmed: false,
           };

@@ -24,6 +24,8 @@ export interface DisplayInfo extends LinkState {
   deviceId: string;
   name: string;
   isHeadless: boolean;
+  /** True if it is connected and, if headless, serves at least one page. */
+  isShowing: boolean;
   /** True if the display is connected and has reported the group's last command. */
   isSynchronized: boolean;
   /** True while the display has not confirmed an emergency of the group. */
@@ -101,6 +103,7 @@ export function describeMember(
       deviceId,
       name,
       isHeadless,
+      isShowing: isShowing(member),
       isSynchronized,
       isEmergencyUnconfirmed,
     },

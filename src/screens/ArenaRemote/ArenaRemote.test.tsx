@@ -5,6 +5,7 @@ import {
   openDisplay,
   openRemote,
   pressAll,
+  scanDisplay,
 } from '../../../test/app/timerScreens';
 import {createFakeLan} from '../../../test/fakes/fakeLan';
 
@@ -127,4 +128,20 @@ test('after the display restarts in an emergency, it says how to link again', as
   await advanceTime(6000);
 
   expect(remote.getByText(/tap Pairing on it/)).toBeOnTheScreen();
+});
+
+test('it warns when its display is cut off from the other displays', async () => {
+  const {lan, display, remote} = await linkRemoteB();
+  await display.press('Show pairing');
+  const director = await openRemote(lan, display);
+  const secondDisplay = await openDisplay(lan, 'Second tablet');
+  await director.press('Add a display');
+  await scanDisplay(director, secondDisplay);
+
+  await runAndSettle(director.device.kill);
+  await advanceTime(3000);
+
+  expect(
+    remote.getByText('The display has lost the director'),
+  ).toBeOnTheScreen();
 });

@@ -36,6 +36,13 @@ export function getArenaStatus(
       'warning',
     );
   }
+  if (session.isIsolated) {
+    return createStatus(
+      'The display has lost the director',
+      'Done and Emergency stop cannot reach the other displays. In danger, call out.',
+      'warning',
+    );
+  }
   if (session.arenaTurn === null) {
     return createStatus('Waiting for a match', 'Another format is running.');
   }

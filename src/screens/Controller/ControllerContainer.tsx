@@ -29,7 +29,7 @@ import {getDisplayName} from './DisplayRow';
 type Props = ScreenProps<'Controller'>;
 
 function selectHasOutage(state: RootState): boolean {
-  return selectDisplays(state).some(({status}) => status !== 'connected');
+  return selectDisplays(state).some(display => !display.isShowing);
 }
 
 function selectLeavingMessage(state: RootState): string {

@@ -30,7 +30,9 @@ function describeState(display: DisplayInfo, view: TimerView): string {
     return 'Not answering';
   }
   if (display.isHeadless) {
-    return 'For computers and TVs';
+    return display.isShowing
+      ? 'For computers and TVs'
+      : 'No computer or TV is connected';
   }
   return display.isSynchronized
     ? [
@@ -40,6 +42,16 @@ function describeState(display: DisplayInfo, view: TimerView): string {
         .filter(Boolean)
         .join(' · ')
     : 'Catching up';
+}
+
+/** The display and its pages, as far as they may lack the current emergency. */
+function getUnconfirmedNames(display: DisplayInfo): string[] {
+  const pageNames = display.peers
+    .filter(peer => peer.role === 'display' && peer.status !== 'connected')
+    .map(peer => peer.name);
+  return display.isEmergencyUnconfirmed
+    ? [getDisplayName(display), ...pageNames]
+    : pageNames;
 }
 
 interface DisplayListProps {
@@ -59,15 +71,13 @@ export function DisplayList({
   onUseComputer,
 }: DisplayListProps) {
   const displays = useAppSelector(selectDisplays);
-  const unconfirmedNames = displays
-    .filter(display => display.isEmergencyUnconfirmed)
-    .map(getDisplayName);
-  const connectedDisplays = displays.filter(
-    display => display.status === 'connected',
-  );
+  const unconfirmedNames = view.isEmergency
+    ? displays.flatMap(getUnconfirmedNames)
+    : [];
+  const connectedDisplays = displays.filter(display => display.isShowing);
   // Only a few rows are in view, so those that need attention come first.
   const sortedDisplays = [
-    ...displays.filter(display => display.status !== 'connected'),
+    ...displays.filter(display => !display.isShowing),
     ...connectedDisplays,
   ];
   return (

@@ -29,7 +29,9 @@ export const DisplayRow = memo(function DisplayAndPeers({
         name={getDisplayName(display)}
         description={description}
         icon={display.isHeadless ? SmartphoneIcon : TabletIcon}
-        status={display.status}
+        status={
+          display.isHeadless && !display.isShowing ? 'waiting' : display.status
+        }
         onRemove={() => onRemove(display)}
         onReconnect={() => onReconnect(display)}
       />

@@ -50,7 +50,7 @@ export function LinkedDevicesSheet({
         <EmptyState
           icon={UsersIcon}
           title="No linked devices"
-          message="Show pairing to link a remote, a computer or a TV."
+          message="Tap Pairing to link a remote, a computer or a TV."
         />
       )}
       <View>
