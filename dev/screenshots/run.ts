@@ -10,6 +10,7 @@ import {startPreview, type Preview} from '../../test/browser/support/preview';
 import {COMPANION_SCENES} from './scenes/companions';
 import {DISPLAY_SCENES} from './scenes/display';
 import {EVERYDAY_SCENES} from './scenes/everyday';
+import {KEYBOARD_SCENES} from './scenes/keyboard';
 import {PAIRING_SCENES} from './scenes/pairing';
 import {REMOTE_SCENES} from './scenes/remotes';
 import {createStage, type Scenes} from './stage';
@@ -23,6 +24,7 @@ const SCENES: Scenes = {
   ...REMOTE_SCENES,
   ...COMPANION_SCENES,
   ...PAIRING_SCENES,
+  ...KEYBOARD_SCENES,
   ...EVERYDAY_SCENES,
 };
 

@@ -1,7 +1,9 @@
+import type {WebSocketRoute} from 'playwright-core';
 import {
   becomeDisplay,
   pressButtons,
 } from '../../../test/browser/support/phoneSteps';
+import {TCP_RELAY_PATH} from '../../relayProtocol';
 import {SESSION_NAMES, type SessionName} from '../sessions';
 import type {Scenes, Stage} from '../stage';
 import {
@@ -122,5 +124,21 @@ export const DISPLAY_SCENES: Scenes = {
     await skipReconnectTimeout(page);
     await waitForText(page, 'Lost');
     await stage.capture(page, 'lost');
+  },
+
+  async 'display-port-failure'(stage) {
+    const {page, restart} = await stage.openDevice('Left tablet');
+    const pendingRelays: WebSocketRoute[] = [];
+    let isFailing = false;
+    await page.routeWebSocket(new RegExp(TCP_RELAY_PATH), relay =>
+      isFailing ? relay.close() : pendingRelays.push(relay),
+    );
+    await restart();
+    await pressButtons(page, 'Be a display', 'Individual indoor');
+    await stage.capture(page, 'starting');
+    isFailing = true;
+    await Promise.all(pendingRelays.map(relay => relay.close()));
+    await waitForText(page, 'Pairing could not start');
+    await stage.capture(page, 'failed');
   },
 };
